@@ -1,0 +1,32 @@
+const NODE_TEST_DIRECTORIES = '{src/domain,src/i18n,src/database,src/api,src/services,dev}';
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: [
+      '<rootDir>/src/{adapters,navigation,screens,components,hooks}/**/*.test.{ts,tsx}',
+      '<rootDir>/src/__tests__/*.test.{ts,tsx}',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/src/__tests__/setUpLibraryMocks.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    // Services and everything they import must load without React Native.
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: [
+        `<rootDir>/${NODE_TEST_DIRECTORIES}/**/*.test.ts`,
+        '<rootDir>/plugins/**/*.test.ts',
+      ],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
