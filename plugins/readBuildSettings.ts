@@ -4,9 +4,9 @@ const DEVELOPMENT_API_URL = 'http://localhost:3000';
 
 /** Reads the settings that `.env.example` lists. An empty variable counts as unset. */
 export function readBuildSettings(environment: Record<string, string | undefined>): BuildSettings {
-  const { API_URL: apiUrl = '', BUILD_PROFILE: buildProfile } = environment;
-  const isRelease = buildProfile === 'preview' || buildProfile === 'production';
-  if (isRelease && !apiUrl.startsWith('https://')) {
+  const apiUrl = environment.API_URL ?? '';
+  const buildProfile = environment.BUILD_PROFILE || 'development';
+  if (buildProfile !== 'development' && !apiUrl.startsWith('https://')) {
     throw new Error(
       `API_URL must be an https:// URL when BUILD_PROFILE is ${buildProfile}, received "${apiUrl}"`,
     );

@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { createInstance } from 'i18next';
+import { Platform } from 'react-native';
+
+import { notificationChannels } from '../i18n/en/notificationChannels';
+import type { Dependencies } from '../platform/Dependencies';
+import { createBleHubTransport } from './bluetooth/createBleHubTransport';
+import { parseBuildSettings } from './buildSettings';
+import { createCrashReporter } from './crashReports/createCrashReporter';
+import { createAppLifecycle } from './createAppLifecycle';
+import { createAuthBrowser } from './createAuthBrowser';
+import { createDeviceControls } from './createDeviceControls';
+import { createForegroundService } from './createForegroundService';
+import { createSecureStorage } from './createSecureStorage';
+import { createTiltSensor } from './createTiltSensor';
+import { getPhoneLocale } from './getPhoneLocale';
+import { createNotifier } from './notifications/createNotifier';
+import { openSqliteDatabase } from './openSqliteDatabase';
+
+/** Starts crash reporting and notification handling. It prompts for no permission. */
+export function createPhoneDependencies(): Dependencies {
+  const { extra, version = '' } = Constants.expoConfig ?? {};
+  const { apiUrl, bugsnagApiKey, hubGattProfile } = parseBuildSettings(extra);
+  const crashReporter = createCrashReporter(bugsnagApiKey);
+  const appLifecycle = createAppLifecycle();
+  const i18n = createInstance();
+  void i18n.init({ lng: 'en', resources: { en: { translation: { notificationChannels } } } });
+
+  return {
+    hubTransport: createBleHubTransport(hubGattProfile, appLifecycle, crashReporter),
+    notifier: createNotifier(i18n.t, crashReporter),
+    crashReporter,
+    openDatabase: openSqliteDatabase,
+    secureStorage: createSecureStorage(),
+    keyValueStorage: AsyncStorage,
+    appLifecycle,
+    tiltSensor: createTiltSensor(),
+    foregroundService: Platform.OS === 'android' ? createForegroundService() : null,
+    authBrowser: createAuthBrowser(),
+    deviceControls: createDeviceControls(crashReporter),
+    generateId: randomUUID,
+    locale: getPhoneLocale(),
+    apiUrl,
+    appVersion: version,
+  };
+}
