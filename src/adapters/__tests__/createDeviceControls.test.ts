@@ -1,0 +1,36 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { createDeviceControls } from '../createDeviceControls';
+import { createCrashReporterSpy } from './testDoubles';
+
+jest.mock('expo-keep-awake');
+
+const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
+
+it.each([
+  [1, true],
+  [2, false],
+])('after %i of two callers released the screen, awake is %s', async (releaseCount, isAwake) => {
+  const activeTags = new Set();
+  activateKeepAwakeAsync.mockImplementation(async (tag) => activeTags.add(tag));
+  deactivateKeepAwake.mockImplementation(async (tag) => activeTags.delete(tag));
+  const controls = createDeviceControls(createCrashReporterSpy());
+  const releaseFunctions = [controls.keepScreenAwake(), controls.keepScreenAwake()];
+
+  releaseFunctions.slice(0, releaseCount).forEach((releaseScreen) => releaseScreen());
+  await flushPromises();
+
+  expect(activeTags.size > 0).toBe(isAwake);
+});
+
+it('reports a refused wake lock once', async () => {
+  const error = new Error('No current activity');
+  activateKeepAwakeAsync.mockRejectedValue(error);
+  deactivateKeepAwake.mockRejectedValue(error);
+  const crashReporter = createCrashReporterSpy();
+
+  createDeviceControls(crashReporter).keepScreenAwake()();
+  await flushPromises();
+
+  expect(crashReporter.reportError.mock.calls).toEqual([[error, 'keepAwake.activate']]);
+});
