@@ -47,6 +47,7 @@ export async function startServer({
 
   return {
     async close() {
+      server.log.info('Shutting down');
       clearInterval(pruneTimer);
       await server.close();
       mailer.close();

@@ -11,8 +11,6 @@ function convertToApiError(error: FastifyError): ApiError {
       return new ApiError('body_too_large', error.message);
     case 415:
       return new ApiError('unsupported_media_type', 'Content-Type must be application/json');
-    case 503:
-      return new ApiError('service_unavailable', 'The request timed out', { cause: error });
     default:
       return new ApiError('internal_error', 'Internal server error', { cause: error });
   }
@@ -27,10 +25,9 @@ export function prepareErrorReply(
   const { statusCode, code, message, cause, retryAfterSeconds } =
     error instanceof ApiError ? error : convertToApiError(error);
 
-  if (cause) {
-    const level = statusCode >= 500 ? 'error' : 'warn';
-    request.log[level]({ error: summarizeError(cause) }, message);
-  }
+  if (statusCode >= 500) request.log.error({ error: summarizeError(cause) }, message);
+  else if (cause) request.log.warn({ error: summarizeError(cause) }, message);
+
   if (retryAfterSeconds !== undefined) reply.header('Retry-After', retryAfterSeconds);
   reply.status(statusCode);
   return { code, message };

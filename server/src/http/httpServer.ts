@@ -15,11 +15,11 @@ import { MINUTE_MS } from '../../../src/domain/time';
 import { ApiError } from '../ApiError';
 import type { Config } from '../config';
 import { createLoggerOptions, type LogStream } from '../logging';
+import { registerConnectionDraining } from './connectionDraining';
 import { handleError } from './handleError';
+import { registerHandlerTimeout } from './handlerTimeout';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
-/** Below the app's 10 s timeout, for steps that are slow without reaching their own timeouts. */
-const HANDLER_TIMEOUT_MS = 8000;
 const REQUEST_UPLOAD_TIMEOUT_MS = 15_000;
 
 export type HttpServer = FastifyInstance<
@@ -36,11 +36,12 @@ export async function createHttpServer(config: Config, logStream?: LogStream): P
     logger: createLoggerOptions(config.LOG_LEVEL, logStream),
     trustProxy: config.TRUSTED_PROXIES,
     bodyLimit: BODY_LIMIT_BYTES,
-    handlerTimeout: HANDLER_TIMEOUT_MS,
     requestTimeout: REQUEST_UPLOAD_TIMEOUT_MS,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
+  registerHandlerTimeout(server);
+  registerConnectionDraining(server);
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {

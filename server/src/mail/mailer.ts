@@ -8,6 +8,7 @@ import { createCodeMail } from './codeMail';
 const DEFAULT_TRANSPORT_OPTIONS = {
   pool: 'true',
   maxConnections: '20',
+  maxRequeues: '1',
   dnsTimeout: '5000',
   connectionTimeout: '5000',
   greetingTimeout: '5000',
@@ -39,7 +40,11 @@ export function createMailer(smtpUrl: string, senderAddress: string): Mailer {
         await transport.sendMail({ ...createCodeMail(code), from, to: email });
       } catch (cause) {
         if (permanentRecipientErrorSchema.safeParse(cause).success) {
-          throw new ApiError('undeliverable_email', 'The mail server rejected email', { cause });
+          throw new ApiError(
+            'undeliverable_email',
+            'The mail server rejected the address in email',
+            { cause },
+          );
         }
         throw new ApiError('service_unavailable', 'The mail server is unavailable', { cause });
       }

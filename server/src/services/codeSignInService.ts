@@ -26,7 +26,7 @@ export function createCodeSignInService(
     async sendCode(email) {
       const { requestCount, secondsUntilReset } = await codeRequestCounters.increment(email);
       if (requestCount > maxCodesPerHour) {
-        throw new ApiError('rate_limited', 'Too many codes were requested for email', {
+        throw new ApiError('rate_limited', 'Too many codes were requested for this address', {
           retryAfterSeconds: secondsUntilReset,
         });
       }
