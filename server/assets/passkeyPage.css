@@ -122,6 +122,7 @@ section:not([hidden]) {
 h1 {
   font-size: 1.375rem;
   letter-spacing: -0.02em;
+  text-wrap: balance;
   outline: none;
 }
 
@@ -180,4 +181,28 @@ p {
 footer {
   color: var(--onSurfaceVariant);
   font-size: 0.75rem;
+}
+
+/* Keeps both buttons in view on a small phone. */
+@media (max-height: 640px) {
+  body {
+    gap: 8px;
+    padding-top: max(16px, env(safe-area-inset-top));
+  }
+
+  .icon-disc {
+    width: 72px;
+    height: 72px;
+    margin: 22px auto 36px;
+  }
+
+  .icon-disc svg {
+    width: 36px;
+    height: 36px;
+  }
+
+  .icon-disc::after,
+  footer {
+    display: none;
+  }
 }
