@@ -14,7 +14,7 @@ export interface DevDatabase {
 }
 
 function getServerUrl(): URL {
-  const url = process.env.DATABASE_URL || DEFAULT_SERVER_URL;
+  const url = String(process.env.DATABASE_URL || DEFAULT_SERVER_URL);
   if (!URL.canParse(url)) throw new Error(`DATABASE_URL is not a URL. ${SETUP_HINT}`);
   return new URL(url);
 }
