@@ -2,7 +2,7 @@ import type { WebAuthnCredential } from '@simplewebauthn/server';
 
 import type { Database } from './database';
 
-export interface Passkey extends WebAuthnCredential {
+interface Passkey extends WebAuthnCredential {
   userId: string;
 }
 
