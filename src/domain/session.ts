@@ -1,0 +1,8 @@
+import * as z from 'zod/mini';
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  user: z.object({ id: z.string(), email: z.string(), createdAt: z.string() }),
+});
+
+export type Session = z.infer<typeof sessionSchema>;
