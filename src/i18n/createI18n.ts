@@ -1,0 +1,22 @@
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  // With bundled resources and initAsync off, init completes before it returns.
+  void instance.init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // Strings are rendered as native text, never as HTML.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

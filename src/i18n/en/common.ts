@@ -1,0 +1,17 @@
+export const common = {
+  appName: 'Hitchlight',
+  wordmark: { start: 'Hitch', end: 'light' },
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  openSettings: 'Open settings',
+  noValue: '–',
+  pair: '{{first}} · {{second}}',
+  range: '{{min}}–{{max}}',
+  saveFailed: 'Could not save to this phone. Check its free space and try again.',
+  actionFailed: 'That did not work. Please try again.',
+  connection: { connected: 'Connected', connecting: 'Connecting…', disconnected: 'Not connected' },
+} as const;

@@ -1,0 +1,1 @@
+export const fillLevel = {} as const;

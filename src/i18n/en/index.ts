@@ -1,0 +1,55 @@
+import { account } from './account';
+import { alerts } from './alerts';
+import { alertTexts } from './alertTexts';
+import { auth } from './auth';
+import { battery } from './battery';
+import { climate } from './climate';
+import { common } from './common';
+import { detail } from './detail';
+import { drawbar } from './drawbar';
+import { editor } from './editor';
+import { fillLevel } from './fillLevel';
+import { gasLeak } from './gasLeak';
+import { guard } from './guard';
+import { history } from './history';
+import { launch } from './launch';
+import { level } from './level';
+import { notificationChannels } from './notificationChannels';
+import { openings } from './openings';
+import { overview } from './overview';
+import { pairing } from './pairing';
+import { sensors } from './sensors';
+import { settings } from './settings';
+import { time } from './time';
+import { tyres } from './tyres';
+import { units } from './units';
+import { vehicles } from './vehicles';
+
+export const en = {
+  account,
+  alerts,
+  alertTexts,
+  auth,
+  battery,
+  climate,
+  common,
+  detail,
+  drawbar,
+  editor,
+  fillLevel,
+  gasLeak,
+  guard,
+  history,
+  launch,
+  level,
+  notificationChannels,
+  openings,
+  overview,
+  pairing,
+  sensors,
+  settings,
+  time,
+  tyres,
+  units,
+  vehicles,
+} as const;
