@@ -1,0 +1,95 @@
+import type { PairingRejection } from '../domain/hubProtocol';
+import { DEFAULT_DIMENSIONS, type Vehicle } from '../domain/vehicle';
+import type { HubLink } from '../platform/HubTransport';
+import type { MonitoringService } from './monitoring/monitoringService';
+import { getPairingCodeKey } from './pairingCodeKey';
+import type { ServiceContext } from './serviceContext';
+
+export type NewVehicle = Pick<Vehicle, 'hubId' | 'nickname' | 'type'>;
+
+/** `linkLost` covers every transport error and a cancelled attempt. It uses up no attempt. */
+export type PairingOutcome =
+  | { result: 'paired'; vehicleId: string }
+  | { result: 'incompatible' | 'linkLost' | 'saveFailed' }
+  | PairingRejection;
+
+export interface PairingService {
+  pairVehicle(
+    newVehicle: NewVehicle,
+    pairingCode: string,
+    signal: AbortSignal,
+  ): Promise<PairingOutcome>;
+  /** Replaces a stored code that is missing or that the hub refuses. */
+  renewPairingCode(
+    vehicle: Vehicle,
+    pairingCode: string,
+    signal: AbortSignal,
+  ): Promise<PairingOutcome>;
+}
+
+export function createPairingService(
+  context: ServiceContext,
+  monitoring: MonitoringService,
+): PairingService {
+  const { stores, repositories, hubTransport, secureStorage, crashReporter, generateId } = context;
+
+  const getUserId = (): string | undefined => stores.session.getState().session?.user.id;
+
+  /** Stores an accepted code, then passes the link on to `onAccepted`. */
+  async function authenticateHub(
+    vehicle: Vehicle,
+    pairingCode: string,
+    signal: AbortSignal,
+    onAccepted: (link: HubLink) => Promise<void>,
+  ): Promise<PairingOutcome> {
+    const outcome = await hubTransport
+      .connect(vehicle.hubId, { pairingCode, mode: 'timed', signal })
+      .catch(() => ({ result: 'linkLost' as const }));
+    if (outcome.result !== 'accepted') return outcome;
+    if (signal.aborted || getUserId() !== vehicle.userId) {
+      outcome.link.close();
+      return { result: 'linkLost' };
+    }
+
+    try {
+      await secureStorage.setItem(getPairingCodeKey(vehicle.id), pairingCode);
+      await onAccepted(outcome.link);
+      return { result: 'paired', vehicleId: vehicle.id };
+    } catch (error) {
+      outcome.link.close();
+      crashReporter.reportError(error, 'pairing.save');
+      return { result: 'saveFailed' };
+    }
+  }
+
+  return {
+    async pairVehicle({ hubId, nickname, type }, pairingCode, signal) {
+      const userId = getUserId();
+      if (userId === undefined) throw new Error('pairVehicle requires a signed-in user');
+
+      const vehicle: Vehicle = {
+        id: generateId(),
+        userId,
+        hubId,
+        nickname,
+        type,
+        pairedAt: Date.now(),
+        guardMode: false,
+        dimensions: DEFAULT_DIMENSIONS,
+        levelReferences: {},
+      };
+      return authenticateHub(vehicle, pairingCode, signal, async (link) => {
+        await repositories.vehicles.insertVehicle(vehicle);
+        if (getUserId() === userId) monitoring.addVehicle(vehicle, link);
+        else link.close();
+      });
+    },
+
+    renewPairingCode: (vehicle, pairingCode, signal) =>
+      authenticateHub(vehicle, pairingCode, signal, async (link) => {
+        const monitor = monitoring.findMonitor(vehicle.id);
+        if (monitor) monitor.connection.adoptLink(link);
+        else link.close();
+      }),
+  };
+}
