@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { createInstance } from 'i18next';
 import { Platform } from 'react-native';
 
-import { notificationChannels } from '../i18n/en/notificationChannels';
+import { createI18n } from '../i18n/createI18n';
 import type { Dependencies } from '../platform/Dependencies';
 import { createBleHubTransport } from './bluetooth/createBleHubTransport';
 import { parseBuildSettings } from './buildSettings';
@@ -25,12 +24,10 @@ export function createPhoneDependencies(): Dependencies {
   const { apiUrl, bugsnagApiKey, hubGattProfile } = parseBuildSettings(extra);
   const crashReporter = createCrashReporter(bugsnagApiKey);
   const appLifecycle = createAppLifecycle();
-  const i18n = createInstance();
-  void i18n.init({ lng: 'en', resources: { en: { translation: { notificationChannels } } } });
 
   return {
     hubTransport: createBleHubTransport(hubGattProfile, appLifecycle, crashReporter),
-    notifier: createNotifier(i18n.t, crashReporter),
+    notifier: createNotifier(createI18n().t, crashReporter),
     crashReporter,
     openDatabase: openSqliteDatabase,
     secureStorage: createSecureStorage(),

@@ -3,6 +3,7 @@ import {
   type PairingReply,
   pairingReplySchema,
 } from '../../domain/hubProtocol';
+import { parseJson } from '../../domain/json';
 import { SECOND_MS } from '../../domain/time';
 import { BleErrorCode } from './bleLibrary';
 import { getErrorCode } from './BluetoothError';
@@ -38,14 +39,6 @@ async function hasGattProfile(
   }
 }
 
-function parsePairingReply(base64Value: string | null): PairingReply | null {
-  try {
-    return pairingReplySchema.parse(JSON.parse(atob(base64Value ?? '')));
-  } catch {
-    return null;
-  }
-}
-
 async function sendPairingCode(
   { manager, hubId, runOperation }: GattConnection,
   { serviceUuid, pairingCharacteristicUuid: uuid }: HubGattProfile,
@@ -57,7 +50,7 @@ async function sendPairingCode(
   const { value } = await runOperation(() =>
     manager.readCharacteristicForDevice(hubId, serviceUuid, uuid),
   );
-  return parsePairingReply(value);
+  return pairingReplySchema.safeParse(parseJson(atob(value ?? ''))).data ?? null;
 }
 
 /** Returns the hub's reply, or null when the device lacks `profile` or its reply is unreadable. */
