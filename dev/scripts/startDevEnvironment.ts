@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { requireFreePort } from '../server/ports';
 import { startDevApi } from '../server/startDevApi';
+import { SIMULATED_HUBS } from '../simulator/simulatedHubs';
 import { TEST_LOGIN } from '../testLogin';
 
 const API_PORT = 3000;
@@ -11,11 +12,13 @@ const METRO_PORT = 8081;
 const WEB_ORIGIN = `http://localhost:${METRO_PORT}`;
 
 function printInstructions(apiUrl: string): void {
+  const pairingCodes = SIMULATED_HUBS.map((hub) => `${hub.name}: ${hub.pairingCode}`);
   console.log(`
 Hitchlight
   Browser preview  ${WEB_ORIGIN}
   Sign-in API      ${apiUrl}
   Test login       ${TEST_LOGIN.email}, code ${TEST_LOGIN.code}
+  Pairing codes    ${pairingCodes.join(', ')}
 
 Codes for other addresses appear here. Ctrl-C stops everything.
 `);
