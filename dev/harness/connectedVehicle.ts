@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '../../src/domain/time';
 import type { FakeDependencies } from '../fakes/fakeDependencies';
 import { createSimulatedHub, type HubMode, type SimulatedHub } from '../simulator/simulatedHub';
-import { CARAVAN_HUB } from '../simulator/simulatedHubs';
+import { CARAVAN_HUB, type HubFrame } from '../simulator/simulatedHubs';
 import { fakeClock } from './fakeClock';
 import { createTestPhone, flushPromises, type TestPhone } from './testPhone';
 import { createVehicleDriver, type VehicleDriver } from './vehicleDriver';
@@ -16,6 +17,23 @@ export interface ConnectedVehicle extends VehicleDriver {
 export async function advanceClock(durationMs: number): Promise<void> {
   await fakeClock.tickAsync(durationMs);
   await flushPromises();
+}
+
+/** Moves `Date.now()` by `offsetMs` and runs no timer, as in a suspended app or after a clock change. */
+export function shiftClock(offsetMs: number): void {
+  fakeClock.setSystemTime(Date.now() + offsetMs);
+}
+
+/** Sends `frames` at the end of each of the next `minuteCount` minutes. */
+export async function sendEachMinute(
+  hub: SimulatedHub,
+  minuteCount: number,
+  ...frames: HubFrame[]
+): Promise<void> {
+  for (let minute = 0; minute < minuteCount; minute += 1) {
+    await advanceClock(MINUTE_MS);
+    for (const frame of frames) hub.sendFrame(frame);
+  }
 }
 
 /** Resets the fake clock and returns a signed-in phone with one paired, connected caravan. */

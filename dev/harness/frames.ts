@@ -1,4 +1,10 @@
+import type { SensorKind } from '../../src/domain/sensorRules';
 import type { HubFrame } from '../simulator/simulatedHubs';
+
+/** Returns a frame of the numeric sensor whose id is `kind`. */
+export function createValueFrame(kind: SensorKind, value: number, value2?: number): HubFrame {
+  return { s: kind, k: kind, v: value, v2: value2 };
+}
 
 export function createDrawbarFrame(loadKg: number): HubFrame {
   return { s: 'drawbar', k: 'drawbar', v: loadKg };
@@ -14,4 +20,12 @@ export function createOpeningFrame(state: 'open' | 'closed', sensorId = 'door-en
 
 export function createTyreFrame(position: string, pressureBar: number): HubFrame {
   return { s: `tyre-${position}`, k: 'tyre', v: pressureBar };
+}
+
+export function createHvacFrame(
+  position: string,
+  state: 'on' | 'off',
+  targetCelsius?: number,
+): HubFrame {
+  return { s: `hvac-${position}`, k: 'hvac', st: state, v: targetCelsius };
 }

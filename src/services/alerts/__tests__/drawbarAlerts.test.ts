@@ -1,16 +1,13 @@
-import { advanceClock, createConnectedVehicle } from '../../../../dev/harness/connectedVehicle';
+import {
+  advanceClock,
+  createConnectedVehicle,
+  sendEachMinute,
+} from '../../../../dev/harness/connectedVehicle';
 import { createDrawbarFrame } from '../../../../dev/harness/frames';
 import { MINUTE_MS } from '../../../domain/time';
 
 function sendLoads(hub, ...loadsKg) {
   for (const loadKg of loadsKg) hub.sendFrame(createDrawbarFrame(loadKg));
-}
-
-async function repeatLoadEachMinute(hub, loadKg, minuteCount) {
-  for (let minute = 0; minute < minuteCount; minute += 1) {
-    await advanceClock(MINUTE_MS);
-    sendLoads(hub, loadKg);
-  }
 }
 
 it('notifies in the tick of the frame, naming the vehicle, the sensor and the value', async () => {
@@ -30,10 +27,10 @@ it('notifies in the tick of the frame, naming the vehicle, the sensor and the va
 it('raises one event for an acknowledged overload that lasts an hour', async () => {
   const { hub, acknowledgeAlerts, getAlerts, getNotifications } = await createConnectedVehicle();
   sendLoads(hub, 108);
-  await repeatLoadEachMinute(hub, 108, 2);
+  await sendEachMinute(hub, 2, createDrawbarFrame(108));
   acknowledgeAlerts();
 
-  await repeatLoadEachMinute(hub, 108, 58);
+  await sendEachMinute(hub, 58, createDrawbarFrame(108));
 
   expect(getAlerts()).toHaveLength(1);
   expect(getNotifications()).toHaveLength(1);
@@ -79,7 +76,7 @@ it('suppresses an unacknowledged overload that returns within 15 minutes', async
   const { hub, getAlerts, getNotifications } = await createConnectedVehicle();
   sendLoads(hub, 108, 70);
 
-  await repeatLoadEachMinute(hub, 108, 14);
+  await sendEachMinute(hub, 14, createDrawbarFrame(108));
 
   expect(getAlerts()).toHaveLength(1);
   expect(getNotifications()).toHaveLength(1);
@@ -89,7 +86,7 @@ it('raises a suppressed overload that still lasts at minute 15', async () => {
   const { hub, getAlerts, getNotifications } = await createConnectedVehicle();
   sendLoads(hub, 108, 70);
 
-  await repeatLoadEachMinute(hub, 108, 15);
+  await sendEachMinute(hub, 15, createDrawbarFrame(108));
 
   expect(getAlerts()).toHaveLength(2);
   expect(getNotifications()).toHaveLength(2);
@@ -106,4 +103,20 @@ it('does not repeat an acknowledged overload after a restart', async () => {
 
   expect(getAlerts()).toHaveLength(1);
   expect(getNotifications()).toHaveLength(1);
+});
+
+it.each([
+  [90, 'normal', []],
+  [90.1, 'warning', ['warning']],
+  [100, 'warning', ['warning']],
+  [100.1, 'critical', ['critical']],
+  [10, 'advisory', []],
+  [-20, 'advisory', []],
+])('judges %d kg as %s and raises %j', async (loadKg, expectedStatus, expectedSeverities) => {
+  const { hub, getSensor, getAlerts } = await createConnectedVehicle();
+
+  sendLoads(hub, loadKg);
+
+  expect(getSensor('drawbar').status).toBe(expectedStatus);
+  expect(getAlerts().map(({ severity }) => severity)).toEqual(expectedSeverities);
 });
