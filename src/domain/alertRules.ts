@@ -1,13 +1,17 @@
 import type { AlertEvent, AlertType } from './alertEvent';
-import { isBeyond, type Limit } from './limits';
+import { findExceededLimit, isBeyond, type Limit } from './limits';
 import type { Measurement } from './reading';
-import { evaluateStatus, type Sensor } from './sensor';
+import { evaluateStatus, type Sensor, type SensorRecord } from './sensor';
 import type { Settings } from './settings';
 import { isMoreSevere, type Severity } from './status';
 import { DAY_MS, hasExpired, HOUR_MS, MINUTE_MS } from './time';
 
 const SPAM_PROTECTION_MS = 15 * MINUTE_MS;
 const GAS_LEAK_REMINDER_INTERVAL_MS = MINUTE_MS;
+
+interface AlertLimit extends Limit {
+  status: Severity;
+}
 
 /** A reading's severity for one alert type. `undefined` means none. */
 export interface AlertCondition {
@@ -41,35 +45,59 @@ export function isAlertEnabled(
   return type === 'gasLeak' || (sensor.enabled && alertToggles[type]);
 }
 
+function listAlertLimits({ limits }: Sensor, type: AlertType): AlertLimit[] {
+  return limits.filter(
+    (limit): limit is AlertLimit => limit.alertType === type && limit.status !== 'advisory',
+  );
+}
+
 function findSeverity(
-  limits: Limit[],
-  type: AlertType,
+  limits: AlertLimit[],
   measurement: Measurement,
   boundary: 'threshold' | 'recoveryThreshold',
 ): Severity | undefined {
   let severity: Severity | undefined;
   for (const limit of limits) {
-    if (limit.alertType !== type || limit.status === 'advisory') continue;
     const isExceeded = isBeyond(measurement[limit.field], limit.direction, limit[boundary]);
     if (isExceeded && isMoreSevere(limit.status, severity)) severity = limit.status;
   }
   return severity;
 }
 
+function findUnrecoveredSeverity(
+  limits: AlertLimit[],
+  measurement: Measurement,
+  alertedEvent: AlertEvent | undefined,
+): Severity | undefined {
+  const alertedLimit = alertedEvent && findExceededLimit(limits, alertedEvent);
+  if (!alertedLimit) return findSeverity(limits, measurement, 'recoveryThreshold');
+
+  // A battery frame without volts does not show that a low voltage has recovered.
+  if (measurement[alertedLimit.field] === null) return alertedEvent.severity;
+
+  // An interior that is too hot has recovered from being too cold.
+  const sameDirectionLimits = limits.filter(
+    ({ direction }) => direction === alertedLimit.direction,
+  );
+  return findSeverity(sameDirectionLimits, measurement, 'recoveryThreshold');
+}
+
+/** `alertedEvent` is the latest event of `type` while that type has an alerted severity. */
 export function evaluateCondition(
   type: AlertType,
-  sensor: Sensor,
-  measurement: Measurement,
+  { sensor, reading }: SensorRecord,
   isGuarded: boolean,
+  alertedEvent: AlertEvent | undefined,
 ): AlertCondition {
-  if (measurement.state !== null) {
-    const isCritical = evaluateStatus(sensor, measurement, isGuarded) === 'critical';
+  if (reading.state !== null) {
+    const isCritical = evaluateStatus(sensor, reading, isGuarded) === 'critical';
     const severity = isCritical ? 'critical' : undefined;
     return { severity, unrecoveredSeverity: severity };
   }
+  const limits = listAlertLimits(sensor, type);
   return {
-    severity: findSeverity(sensor.limits, type, measurement, 'threshold'),
-    unrecoveredSeverity: findSeverity(sensor.limits, type, measurement, 'recoveryThreshold'),
+    severity: findSeverity(limits, reading, 'threshold'),
+    unrecoveredSeverity: findUnrecoveredSeverity(limits, reading, alertedEvent),
   };
 }
 

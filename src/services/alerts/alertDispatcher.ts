@@ -58,7 +58,8 @@ export function createAlertDispatcher(context: ServiceContext): AlertDispatcher 
     now: number,
   ): void {
     const { sensor, reading } = record;
-    const condition = evaluateCondition(type, sensor, reading, vehicle.guardMode);
+    const alertedEvent = record.alertedSeverities[type] && findLatestEvent(sensor, type);
+    const condition = evaluateCondition(type, record, vehicle.guardMode, alertedEvent);
     const { severity } = condition;
     const latestEvent = severity && findLatestEvent(sensor, type);
     const { action, alertedSeverity } = evaluateAlert({
