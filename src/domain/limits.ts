@@ -51,19 +51,23 @@ export function findExceededLimit(
 }
 
 /**
- * Rounds `value` without moving it across a boundary, so that the number agrees with its status:
- * 100.04 becomes 100.1 when the maximum is 100.
+ * Rounds `value` without moving it across a boundary as displayed with `thresholdFractionDigits`,
+ * so that the number agrees with its status: 100.04 becomes 100.1 when the maximum is 100.
  */
 export function roundWithinBoundaries(
   value: number,
   fractionDigits: number,
   boundaries: Boundary[],
+  thresholdFractionDigits: number,
 ): number {
   const nearest = roundDecimal(value, fractionDigits);
-  const hasCrossedBoundary = boundaries.some(
-    ({ direction, threshold }) =>
-      isBeyond(nearest, direction, threshold) !== isBeyond(value, direction, threshold),
-  );
-  if (!hasCrossedBoundary) return nearest;
-  return roundDecimal(value, fractionDigits, nearest > value ? 'floor' : 'ceiling');
+  for (const { direction, threshold } of boundaries) {
+    const isExceeded = isBeyond(value, direction, threshold);
+    const displayedThreshold = roundDecimal(threshold, thresholdFractionDigits);
+    if (isBeyond(nearest, direction, displayedThreshold) === isExceeded) continue;
+
+    const outwardStep = (direction === 'above' ? 1 : -1) / 10 ** fractionDigits;
+    return addDecimal(nearest, isExceeded ? outwardStep : -outwardStep);
+  }
+  return nearest;
 }

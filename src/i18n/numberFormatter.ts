@@ -73,7 +73,8 @@ export function createNumberFormatter(
         threshold: convertFromBaseUnit(threshold, unit),
       }));
     const value = convertFromBaseUnit(reading[field] ?? 0, unit);
-    return roundWithinBoundaries(value, UNIT_PRECISIONS[unit].reading.max, boundaries);
+    const precision = UNIT_PRECISIONS[unit];
+    return roundWithinBoundaries(value, precision.reading.max, boundaries, precision.limit.max);
   }
 
   function formatReadingNumber(reading: NumericReading, field: ValueField = 'value'): string {
