@@ -81,7 +81,9 @@ export function createHubConnection(
       isCodeRequired = true;
       listener.onCodeRequired();
     } else if (outcome.result === 'locked') {
-      scheduleAttempt(Math.max(outcome.retryAfterSeconds * SECOND_MS, RETRY_INTERVAL_MS));
+      // The lock counts from the reply; a pending attempt may have started hours before it.
+      const lockDurationMs = outcome.retryAfterSeconds * SECOND_MS;
+      retryTimer = setTimeout(restartAttempt, Math.max(lockDurationMs, RETRY_INTERVAL_MS));
     } else {
       scheduleAttempt(appLifecycle.isForeground() ? RETRY_INTERVAL_MS : MIN_ATTEMPT_INTERVAL_MS);
     }
