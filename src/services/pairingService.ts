@@ -3,6 +3,7 @@ import { DEFAULT_DIMENSIONS, type Vehicle } from '../domain/vehicle';
 import type { HubLink } from '../platform/HubTransport';
 import type { MonitoringService } from './monitoring/monitoringService';
 import { getPairingCodeKey } from './pairingCodeKey';
+import { removePairingCode } from './removePairingCode';
 import type { ServiceContext } from './serviceContext';
 
 export type NewVehicle = Pick<Vehicle, 'hubId' | 'nickname' | 'type'>;
@@ -27,6 +28,12 @@ export interface PairingService {
   ): Promise<PairingOutcome>;
 }
 
+interface LinkConsumer {
+  /** False once the user has signed out or the vehicle has been removed. */
+  canAdoptLink(): boolean;
+  adoptLink(link: HubLink): Promise<void>;
+}
+
 export function createPairingService(
   context: ServiceContext,
   monitoring: MonitoringService,
@@ -35,25 +42,25 @@ export function createPairingService(
 
   const getUserId = (): string | undefined => stores.session.getState().session?.user.id;
 
-  /** Stores an accepted code, then passes the link on to `onAccepted`. */
+  /** Stores an accepted code, then passes the link on to `consumer`. */
   async function authenticateHub(
     vehicle: Vehicle,
     pairingCode: string,
     signal: AbortSignal,
-    onAccepted: (link: HubLink) => Promise<void>,
+    consumer: LinkConsumer,
   ): Promise<PairingOutcome> {
     const outcome = await hubTransport
       .connect(vehicle.hubId, { pairingCode, mode: 'timed', signal })
       .catch(() => ({ result: 'linkLost' as const }));
     if (outcome.result !== 'accepted') return outcome;
-    if (signal.aborted || getUserId() !== vehicle.userId) {
+    if (signal.aborted || !consumer.canAdoptLink()) {
       outcome.link.close();
       return { result: 'linkLost' };
     }
 
     try {
       await secureStorage.setItem(getPairingCodeKey(vehicle.id), pairingCode);
-      await onAccepted(outcome.link);
+      await consumer.adoptLink(outcome.link);
       return { result: 'paired', vehicleId: vehicle.id };
     } catch (error) {
       outcome.link.close();
@@ -78,18 +85,28 @@ export function createPairingService(
         dimensions: DEFAULT_DIMENSIONS,
         levelReferences: {},
       };
-      return authenticateHub(vehicle, pairingCode, signal, async (link) => {
-        await repositories.vehicles.insertVehicle(vehicle);
-        if (getUserId() === userId) monitoring.addVehicle(vehicle, link);
-        else link.close();
+      const isSignedIn = (): boolean => getUserId() === userId;
+      const outcome = await authenticateHub(vehicle, pairingCode, signal, {
+        canAdoptLink: isSignedIn,
+        async adoptLink(link) {
+          await repositories.vehicles.insertVehicle(vehicle);
+          if (isSignedIn()) monitoring.addVehicle(vehicle, link);
+          else link.close();
+        },
       });
+      // No vehicle refers to this code, so nothing else would ever delete it.
+      if (outcome.result === 'saveFailed') removePairingCode(context, vehicle.id);
+      return outcome;
     },
 
     renewPairingCode: (vehicle, pairingCode, signal) =>
-      authenticateHub(vehicle, pairingCode, signal, async (link) => {
-        const monitor = monitoring.findMonitor(vehicle.id);
-        if (monitor) monitor.connection.adoptLink(link);
-        else link.close();
+      authenticateHub(vehicle, pairingCode, signal, {
+        canAdoptLink: () => monitoring.findMonitor(vehicle.id) !== undefined,
+        async adoptLink(link) {
+          const monitor = monitoring.findMonitor(vehicle.id);
+          if (monitor) monitor.connection.adoptLink(link);
+          else link.close();
+        },
       }),
   };
 }

@@ -2,7 +2,7 @@ import type { VehicleChanges } from '../database/vehicleRepository';
 import type { Sensor } from '../domain/sensor';
 import { dismissGuardLinkLost } from './alerts/alertNotifications';
 import type { MonitoringService } from './monitoring/monitoringService';
-import { getPairingCodeKey } from './pairingCodeKey';
+import { removePairingCode } from './removePairingCode';
 import type { ServiceContext } from './serviceContext';
 
 export interface VehicleService {
@@ -18,7 +18,7 @@ export function createVehicleService(
   context: ServiceContext,
   monitoring: MonitoringService,
 ): VehicleService {
-  const { stores, repositories, backgroundWriter, secureStorage } = context;
+  const { stores, repositories, backgroundWriter } = context;
 
   return {
     async updateVehicle(vehicleId, changes) {
@@ -49,8 +49,7 @@ export function createVehicleService(
     async removeVehicle(vehicleId) {
       await repositories.vehicles.deleteVehicle(vehicleId);
       monitoring.removeVehicle(vehicleId);
-      const pairingCodeKey = getPairingCodeKey(vehicleId);
-      backgroundWriter.enqueueWrite(pairingCodeKey, () => secureStorage.removeItem(pairingCodeKey));
+      removePairingCode(context, vehicleId);
     },
   };
 }
