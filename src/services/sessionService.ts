@@ -23,9 +23,11 @@ export function createSessionService(
 ): SessionService {
   const { stores, secureStorage, keyValueStorage, backgroundWriter } = context;
 
-  async function activateSession(session: Session): Promise<void> {
-    await monitoring.startMonitoring(session.user.id);
-    stores.session.setState({ session, hasSessionExpired: false });
+  /** Resolves with false if the session was ended or replaced while its vehicles were loading. */
+  async function activateSession(session: Session): Promise<boolean> {
+    const isMonitoring = await monitoring.startMonitoring(session.user.id);
+    if (isMonitoring) stores.session.setState({ session, hasSessionExpired: false });
+    return isMonitoring;
   }
 
   return {
@@ -41,7 +43,7 @@ export function createSessionService(
 
     async startSession(session) {
       await keyValueStorage.setItem(INSTALL_MARKER_KEY, 'true');
-      await activateSession(session);
+      if (!(await activateSession(session))) return;
       backgroundWriter.enqueueWrite(SESSION_KEY, () =>
         secureStorage.setItem(SESSION_KEY, JSON.stringify(session)),
       );

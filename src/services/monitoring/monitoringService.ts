@@ -13,7 +13,8 @@ const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Monitors every vehicle of the signed-in user, whichever screen is open. */
 export interface MonitoringService {
-  startMonitoring(userId: string): Promise<void>;
+  /** Resolves with false if monitoring was stopped or restarted while the vehicles were loading. */
+  startMonitoring(userId: string): Promise<boolean>;
   stopMonitoring(): void;
   /** Starts monitoring a newly paired vehicle on the link that paired it. */
   addVehicle(vehicle: Vehicle, link: HubLink): void;
@@ -75,10 +76,11 @@ export function createMonitoringService(
       const vehicleData = await Promise.all(
         vehicles.map((vehicle) => loadVehicleData(repositories, vehicle)),
       );
-      if (stopCount !== stopCountAtStart) return;
+      if (stopCount !== stopCountAtStart) return false;
 
       for (const data of vehicleData) addMonitor(data).connection.restartAttempt();
       refreshTimer = setInterval(refreshState, REFRESH_INTERVAL_MS);
+      return true;
     },
 
     addVehicle(vehicle, link) {
