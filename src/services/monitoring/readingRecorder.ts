@@ -1,5 +1,5 @@
 import { isWriteDue, type ReadingWithStatus } from '../../domain/history';
-import type { Sensor, SensorRecord } from '../../domain/sensor';
+import type { SensorRecord } from '../../domain/sensor';
 import type { SensorStatus } from '../../domain/status';
 import type { ServiceContext } from '../serviceContext';
 
@@ -14,7 +14,8 @@ export interface ReadingRecorder {
 }
 
 interface RecorderEntry {
-  sensor: Sensor;
+  record: SensorRecord;
+  hasSensorRow: boolean;
   latest: ReadingWithStatus;
   stored: ReadingWithStatus;
 }
@@ -25,22 +26,39 @@ export function createReadingRecorder({
 }: ServiceContext): ReadingRecorder {
   const entries = new Map<string, RecorderEntry>();
 
-  function markAsStored({ sensor, reading }: SensorRecord, status: SensorStatus): RecorderEntry {
-    const entry = { sensor, latest: { reading, status }, stored: { reading, status } };
-    entries.set(sensor.id, entry);
+  function addEntry(
+    record: SensorRecord,
+    status: SensorStatus,
+    hasSensorRow: boolean,
+  ): RecorderEntry {
+    const latest = { reading: record.reading, status };
+    const entry = { record, hasSensorRow, latest, stored: latest };
+    entries.set(record.sensor.id, entry);
     return entry;
   }
 
+  function storeSensor(entry: RecorderEntry): void {
+    const { sensor } = entry.record;
+    backgroundWriter.enqueueWrite(`sensor:${sensor.vehicleId}:${sensor.id}`, async () => {
+      await repositories.sensors.saveAlertedSeverities(sensor, entry.record.alertedSeverities);
+      entry.hasSensorRow = true;
+    });
+  }
+
   function storeLatestReading(entry: RecorderEntry): void {
-    const { sensor, latest } = entry;
-    entry.stored = latest;
+    // Without its sensor's row, a reading is discarded and its write counts as a success.
+    if (!entry.hasSensorRow) storeSensor(entry);
+
+    const { sensor } = entry.record;
+    const { reading } = entry.latest;
+    entry.stored = entry.latest;
     backgroundWriter.enqueueWrite(`reading:${sensor.vehicleId}:${sensor.id}`, () =>
-      repositories.readings.insertReading(sensor, latest.reading),
+      repositories.readings.insertReading(sensor, reading),
     );
   }
 
   return {
-    markAsStored,
+    markAsStored: (record, status) => addEntry(record, status, true),
     removeSensor: (sensorId) => entries.delete(sensorId),
 
     recordReading(record, status) {
@@ -52,10 +70,7 @@ export function createReadingRecorder({
         entry.latest = { reading, status };
         if (isWriteDue(entry.latest, entry.stored, sensor.limits)) storeLatestReading(entry);
       } else {
-        backgroundWriter.enqueueWrite(`sensor:${sensor.vehicleId}:${sensor.id}`, () =>
-          repositories.sensors.saveAlertedSeverities(sensor, record.alertedSeverities),
-        );
-        storeLatestReading(markAsStored(record, status));
+        storeLatestReading(addEntry(record, status, false));
       }
     },
 
