@@ -141,6 +141,20 @@ it.each([
   expect(listStoredCodes(phone)).toEqual([]);
 });
 
+it('starts no monitoring when the session ends while the vehicle is saved', async () => {
+  const { hub, phone, submitCode } = await setUpPairing();
+  const { run } = phone.dependencies.database;
+  jest.spyOn(phone.dependencies.database, 'run').mockImplementationOnce((sql, parameters) => {
+    phone.services.session.endSession('expired');
+    return run(sql, parameters);
+  });
+
+  await submitCode();
+
+  expect(listVehicles(phone)).toEqual([]);
+  expect(hub.getListenerCount()).toBe(0);
+});
+
 it('adds one vehicle when the same hub is submitted twice', async () => {
   const { hub, phone, submitCode } = await setUpPairing();
 

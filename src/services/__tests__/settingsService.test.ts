@@ -29,6 +29,15 @@ it('keeps changes across a restart', async () => {
   });
 });
 
+it('stores the defaults on reset', async () => {
+  const { phone } = await launchWithStoredSettings('{"tempUnit":"F"}');
+
+  phone.services.settings.resetSettings();
+  await phone.restartApp();
+
+  expect(getSettings(phone)).toEqual(DEFAULT_SETTINGS);
+});
+
 it('mutes the notifier at launch when the stored sound is muted', async () => {
   const { phone } = await launchWithStoredSettings('{"isSoundMuted":true}');
 
