@@ -1,6 +1,6 @@
 import { subtractDecimal } from './decimal';
 import type { Limit } from './limits';
-import type { Reading, SensorState } from './reading';
+import type { Reading, SensorState, ValueField } from './reading';
 import type { SensorStatus } from './status';
 import { DAY_MS, hasExpired, HOUR_MS, MINUTE_MS } from './time';
 
@@ -69,4 +69,29 @@ export function splitAtGaps(buckets: HistoryBucket[]): HistoryBucket[][] {
     previousEndAt = bucket.endAt;
   }
   return segments;
+}
+
+/** Adds the live reading, which the write policy may not have stored, and extends `span` to it. */
+export function appendLatestReading(
+  buckets: HistoryBucket[],
+  span: TimeSpan,
+  reading: Reading | undefined,
+  field: ValueField,
+): { buckets: HistoryBucket[]; span: TimeSpan } {
+  const value = reading?.[field] ?? null;
+  const earliestAt = buckets.at(-1)?.endAt ?? span.startAt;
+  const latestAt = span.endAt + MAX_READING_INTERVAL_MS;
+  if (
+    !reading ||
+    value === null ||
+    reading.recordedAt < earliestAt ||
+    reading.recordedAt > latestAt
+  ) {
+    return { buckets, span };
+  }
+  const { recordedAt } = reading;
+  return {
+    buckets: [...buckets, { startAt: recordedAt, endAt: recordedAt, min: value, max: value }],
+    span: { startAt: span.startAt, endAt: Math.max(span.endAt, recordedAt) },
+  };
 }

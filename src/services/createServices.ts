@@ -19,7 +19,7 @@ import { createVehicleService, type VehicleService } from './vehicleService';
 
 export interface Services extends Pick<
   ServiceContext,
-  'stores' | 'crashReporter' | 'deviceControls' | 'tiltSensor' | 'appVersion'
+  'stores' | 'appLifecycle' | 'crashReporter' | 'deviceControls' | 'tiltSensor' | 'appVersion'
 > {
   i18n: i18n;
   hasForegroundService: boolean;
@@ -49,6 +49,7 @@ export function createServices(dependencies: Dependencies): Services {
   return {
     i18n,
     stores: context.stores,
+    appLifecycle: context.appLifecycle,
     crashReporter: context.crashReporter,
     deviceControls: context.deviceControls,
     tiltSensor: context.tiltSensor,

@@ -18,8 +18,6 @@ export const darkPalette = {
   criticalSurface: '#38121B',
   alarm: '#C81E1E',
   onAlarm: '#FFFFFF',
-  /** The handle of a switch or slider. */
-  thumb: '#FFFFFF',
   backdrop: '#03060DB8',
 };
 
@@ -45,7 +43,6 @@ export const lightPalette: Palette = {
   criticalSurface: '#FFECEC',
   alarm: '#C81E1E',
   onAlarm: '#FFFFFF',
-  thumb: '#FFFFFF',
   backdrop: '#0D152773',
 };
 

@@ -13,5 +13,16 @@ export const common = {
   range: '{{min}}–{{max}}',
   saveFailed: 'Could not save to this phone. Check its free space and try again.',
   actionFailed: 'That did not work. Please try again.',
-  connection: { connected: 'Connected', connecting: 'Connecting…', disconnected: 'Not connected' },
+  tabs: {
+    overview: 'Overview',
+    level: 'Level',
+    alerts: 'Alerts',
+    settings: 'Settings',
+    alertsWithCount: 'Alerts, {{count}} new',
+  },
+  gasLeakBanner: 'Gas leak in {{nickname}}',
+  storageError: {
+    title: 'Cannot save to this phone',
+    message: 'Alarms still work, but history and changes may be lost. Free up some space.',
+  },
 } as const;

@@ -5,6 +5,7 @@ import { auth } from './auth';
 import { battery } from './battery';
 import { climate } from './climate';
 import { common } from './common';
+import { connection } from './connection';
 import { detail } from './detail';
 import { drawbar } from './drawbar';
 import { editor } from './editor';
@@ -33,6 +34,7 @@ export const en = {
   battery,
   climate,
   common,
+  connection,
   detail,
   drawbar,
   editor,

@@ -1,0 +1,41 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/metrics';
+import { TONE_COLORS, type Tone } from '../theme/tones';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { StatusPill } from './StatusPill';
+
+interface TileHeaderProps {
+  icon: IconName;
+  title: string;
+  tone: Tone;
+  statusLabel?: string;
+}
+
+export const TileHeader = memo(function TileHeader({
+  icon,
+  title,
+  tone,
+  statusLabel,
+}: TileHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.name}>
+        <IconDisc icon={icon} color={TONE_COLORS[tone].graphic} />
+        <AppText variant="label" color="onSurfaceVariant" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      {statusLabel !== undefined && <StatusPill tone={tone} label={statusLabel} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  name: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type VehicleTabParamList = {
+  Overview: undefined;
+  Level: undefined;
+  Alerts: undefined;
+  VehicleSettings: undefined;
+};
+
+type VehicleParams = { vehicleId: string };
+type SensorParams = VehicleParams & { sensorId: string };
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  Vehicles: undefined;
+  AddVehicle: undefined;
+  PairingCode: VehicleParams;
+  Settings: undefined;
+  VehicleTabs: VehicleParams & Partial<NavigatorScreenParams<VehicleTabParamList>>;
+  VehicleDimensions: VehicleParams;
+  SensorDetail: SensorParams;
+  SensorLimits: SensorParams;
+  SensorReadings: SensorParams;
+  DrawbarMeasuring: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --
+   React Navigation types useNavigation through this declaration. */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
