@@ -9,7 +9,10 @@ function createPhoneProject(platform) {
       '<rootDir>/src/{adapters,navigation,screens,components,hooks}/**/*.test.{ts,tsx}',
       '<rootDir>/src/__tests__/*.test.{ts,tsx}',
     ],
-    setupFilesAfterEnv: ['<rootDir>/src/__tests__/setUpLibraryMocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/src/__tests__/setUpLibraryMocks.ts',
+      '<rootDir>/src/__tests__/setUpConsoleCheck.ts',
+    ],
   };
 }
 

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createPhoneDependencies } from './src/adapters/createPhoneDependencies';
+import { createApp } from './src/createApp';
+
+registerRootComponent(createApp(createPhoneDependencies()).App);

@@ -1,0 +1,48 @@
+import { getDrawbarZone } from '../../domain/drawbar';
+import type { Range } from '../../domain/numberField';
+import {
+  calculateMinKg,
+  calculateWarningKg,
+  type DrawbarThresholds,
+} from '../../domain/rules/drawbarRule';
+import type { LiveSensor } from '../../domain/sensor';
+import type { Formatter } from '../../i18n/formatter';
+
+export function describeZone(sensor: LiveSensor<'drawbar'>, { t }: Formatter): string {
+  return t(`drawbar.zones.${getDrawbarZone(sensor.value ?? 0, sensor.status)}`);
+}
+
+/** "8 kg over", or "8 kilograms over" in the `spoken` form. */
+export function describeMargin(
+  sensor: LiveSensor<'drawbar'>,
+  formatter: Formatter,
+  unitForm: 'amount' | 'spoken',
+): string {
+  const { t } = formatter;
+  const loadKg = sensor.value ?? 0;
+  const zone = getDrawbarZone(loadKg, sensor.status);
+  if (zone === 'tooLight' && loadKg < 0) return t('drawbar.tailHeavy');
+
+  const limitKg = zone === 'tooLight' ? calculateMinKg(sensor.thresholds) : sensor.thresholds.maxKg;
+  const margin = t(`units.kg.${unitForm}`, {
+    number: formatter.formatMarginNumber(sensor, limitKg),
+  });
+  return t(`drawbar.margins.${zone}`, { margin });
+}
+
+export function describeLimits(thresholds: DrawbarThresholds, formatter: Formatter): string {
+  return formatter.t('drawbar.limitsSummary', {
+    warning: formatter.formatLimit(calculateWarningKg(thresholds), 'mass'),
+    critical: formatter.formatLimit(thresholds.maxKg, 'mass'),
+  });
+}
+
+/** "60–84 kg" */
+export function formatLoadRange({ min, max }: Range, formatter: Formatter): string {
+  const maxText = formatter.formatLimit(max, 'mass');
+  if (min === max) return maxText;
+  return formatter.t('common.range', {
+    min: formatter.formatLimitNumber(min, 'mass'),
+    max: maxText,
+  });
+}
