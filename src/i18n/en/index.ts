@@ -16,6 +16,7 @@ import { history } from './history';
 import { launch } from './launch';
 import { level } from './level';
 import { notificationChannels } from './notificationChannels';
+import { numericSensors } from './numericSensors';
 import { openings } from './openings';
 import { overview } from './overview';
 import { pairing } from './pairing';
@@ -45,6 +46,7 @@ export const en = {
   launch,
   level,
   notificationChannels,
+  numericSensors,
   openings,
   overview,
   pairing,

@@ -1,0 +1,33 @@
+import type { IconName } from '../../components/Icon';
+import { SENSOR_ICONS } from '../../components/sensorIcons';
+import type { LiveSensor } from '../../domain/sensor';
+import type { Formatter } from '../../i18n/formatter';
+import type { Tone } from '../../theme/tones';
+
+export function getDeviceIcon({ position }: LiveSensor<'hvac'>): IconName {
+  return position === 'ac' ? 'snowflake' : SENSOR_ICONS.hvac;
+}
+
+/** A device is coloured only while it is known to be running. */
+export function getDeviceTone({ state, isStale }: LiveSensor<'hvac'>): Tone {
+  return state === 'on' && !isStale ? 'normal' : 'neutral';
+}
+
+/** "Heating to 22 °C", "Heater off" or "Heater last seen 09:12" */
+export function describeDevice(device: LiveSensor<'hvac'>, formatter: Formatter): string {
+  const { t } = formatter;
+  const name = formatter.formatSensorName(device);
+  if (device.isStale)
+    return t('climate.device.stale', { name, lastSeen: formatter.formatLastSeen(device.lastSeen) });
+  if (device.state !== 'on') return t('climate.device.off', { name });
+  // The default target is an assumption, so it is not presented as the device's setting.
+  if (device.value === null && !device.hasSavedThresholds) return t('climate.device.on', { name });
+
+  const target = formatter.formatLimit(
+    device.value ?? device.thresholds.targetCelsius,
+    'temperature',
+  );
+  if (device.position === 'heater') return t('climate.device.heating', { target });
+  if (device.position === 'ac') return t('climate.device.cooling', { target });
+  return t('climate.device.onWithTarget', { name, target });
+}

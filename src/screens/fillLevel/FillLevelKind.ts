@@ -1,0 +1,1 @@
+export type FillLevelKind = 'freshTank' | 'wasteTank' | 'gasLevel';

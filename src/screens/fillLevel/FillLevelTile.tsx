@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { FillBar } from '../../components/gauges/FillBar';
+import { IconDisc } from '../../components/IconDisc';
+import { SENSOR_ICONS } from '../../components/sensorIcons';
+import { ValueText } from '../../components/ValueText';
+import type { LiveSensor } from '../../domain/sensor';
+import { useFormatter } from '../../hooks/useStores';
+import { getSensorTone, TONE_COLORS } from '../../theme/tones';
+import { describeTileStatus } from '../sensor/numericSensorText';
+import { SensorTile } from '../sensor/SensorTile';
+import { TileCaption } from '../sensor/TileCaption';
+import type { FillLevelKind } from './FillLevelKind';
+
+/** "100" is set smaller, so that it fits beside the bar in the narrowest cell. */
+const MAX_FULL_SIZE_LENGTH = 2;
+
+export function FillLevelTile({ sensor }: { sensor: LiveSensor<FillLevelKind> }): ReactNode {
+  const formatter = useFormatter();
+  const tone = getSensorTone(sensor);
+  const numberText = formatter.formatReadingNumber(sensor);
+  const statusLabel = describeTileStatus(sensor, formatter);
+
+  return (
+    <SensorTile
+      sensor={sensor}
+      spokenParts={[formatter.formatSpokenReading(sensor), statusLabel.toLowerCase()]}
+    >
+      <View style={styles.gauge}>
+        <View style={styles.reading}>
+          <IconDisc icon={SENSOR_ICONS[sensor.kind]} color={TONE_COLORS[tone].graphic} />
+          <ValueText
+            variant={numberText.length > MAX_FULL_SIZE_LENGTH ? 'mediumValue' : 'tileValue'}
+            tone={tone}
+            number={numberText}
+            unit={formatter.formatUnit('percent')}
+          />
+        </View>
+        <FillBar orientation="vertical" percent={sensor.value ?? 0} tone={tone} />
+      </View>
+      <View>
+        <AppText variant="label" color="onSurfaceVariant">
+          {formatter.formatSensorName(sensor)}
+        </AppText>
+        <TileCaption text={statusLabel} tone={tone} />
+      </View>
+    </SensorTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: { flexDirection: 'row', justifyContent: 'space-between' },
+  reading: { justifyContent: 'space-between', minHeight: 70 },
+});
