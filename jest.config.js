@@ -1,4 +1,8 @@
-const NODE_TEST_DIRECTORIES = '{src/domain,src/i18n,src/database,src/api,src/services,dev}';
+// A fixed zone with daylight saving, which the worker processes inherit.
+process.env.TZ = 'Europe/London';
+
+const NODE_TEST_DIRECTORIES =
+  '{src/domain,src/theme,src/i18n,src/database,src/api,src/services,dev}';
 
 function createPhoneProject(platform) {
   return {

@@ -79,3 +79,17 @@ test('drawbar: limits', async ({ app }) => {
   await expect(app.getText('Discard your changes?')).toBeVisible();
   await app.captureScreen('drawbar-limits-unsaved');
 });
+
+test('drawbar: small phone', async ({ app }) => {
+  await app.launchSmallPhone();
+  await app.openVehicle();
+  await app.sendFrame(createDrawbarFrame(100.4));
+  await app.pressButton(/^Drawbar load,/);
+  await app.captureScreen('drawbar-detail-small');
+  await app.pressButton('Edit limits');
+  await app.fillField('Maximum', '112,5');
+  await app.captureScreen('drawbar-limits-small');
+  await app.pressButton('Help me find it');
+  await expect(app.getText('Find your maximum')).toBeVisible();
+  await app.captureScreen('drawbar-limits-finder-small');
+});

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import type { Point } from './plotGeometry';
-
-/** A run narrower than this would be invisible as a line, so it gets a dot. */
-const MIN_LINE_WIDTH = 2;
+import { isLonePoint, type Point } from './plotGeometry';
 
 interface ChartLineProps {
   points: Point[];
@@ -29,7 +26,7 @@ export function ChartLine({ points, baselineY, color }: ChartLineProps): ReactNo
         strokeLinejoin="round"
         strokeLinecap="round"
       />
-      {last.x - first.x < MIN_LINE_WIDTH && <Circle cx={last.x} cy={last.y} r={2.5} fill={color} />}
+      {isLonePoint(first, last) && <Circle cx={last.x} cy={last.y} r={2.5} fill={color} />}
     </>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  MAX_READING_INTERVAL_MS,
-  splitAtGaps,
-  type HistoryBucket,
-  type TimeSpan,
-} from '../../domain/history';
+import { splitAtGaps, type HistoryBucket, type TimeSpan } from '../../domain/history';
 import type { Range } from '../../domain/numberField';
 import { calculateScaleFraction } from '../../domain/zones';
 import { calculateTimeFraction } from './axes';
@@ -54,6 +49,13 @@ export function calculateLines(buckets: HistoryBucket[], plot: Plot): Point[][] 
   });
 }
 
+const MIN_LINE_WIDTH = 2;
+
+/** Returns whether a line from `first` to `last` is too short to see, and so needs a dot. */
+export function isLonePoint(first: Point, last: Point): boolean {
+  return last.x - first.x < MIN_LINE_WIDTH;
+}
+
 const TOUCH_TOLERANCE = 12;
 
 /** Returns the bucket nearest to `x`, or undefined when `x` is inside a gap. */
@@ -63,10 +65,7 @@ export function findBucketAtX(
   x: number,
 ): HistoryBucket | undefined {
   let nearestBucket: HistoryBucket | undefined;
-  let nearestDistance = Math.max(
-    TOUCH_TOLERANCE,
-    (plot.getX(MAX_READING_INTERVAL_MS) - plot.getX(0)) / 2,
-  );
+  let nearestDistance = TOUCH_TOLERANCE;
   for (const bucket of buckets) {
     const distance = Math.abs(plot.getX(bucket.endAt) - x);
     if (distance <= nearestDistance) {
