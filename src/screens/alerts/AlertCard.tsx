@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconDisc } from '../../components/IconDisc';
+import { SENSOR_ICONS } from '../../components/sensorIcons';
+import { StatusPill } from '../../components/StatusPill';
+import type { AlertEvent } from '../../domain/alertEvent';
+import { useServices } from '../../hooks/useServices';
+import { useFormatter } from '../../hooks/useStores';
+import { describeAlert } from '../../i18n/describeAlert';
+import { spacing } from '../../theme/metrics';
+
+/** A new event is a button in its severity's colour. An acknowledged one is plain text. */
+export function AlertCard({ event }: { event: AlertEvent }): ReactNode {
+  const { t } = useTranslation();
+  const { alerts } = useServices();
+  const formatter = useFormatter();
+  const { title, body } = describeAlert(event, formatter);
+  const time = formatter.formatTime(event.raisedAt);
+  const severity = t(`sensors.statuses.${event.severity}`);
+  const isNew = !event.acknowledged;
+  const labelKey = isNew ? 'alerts.cardLabel.new' : 'alerts.cardLabel.acknowledged';
+
+  return (
+    <Card
+      accessible
+      aria-label={t(labelKey, { title, body, severity, time })}
+      accessibilityHint={isNew ? t('alerts.acknowledgeHint') : undefined}
+      tone={isNew ? event.severity : 'neutral'}
+      onPress={isNew ? () => alerts.acknowledgeAlert(event.vehicleId, event.id) : undefined}
+      style={styles.card}
+    >
+      <IconDisc
+        icon={SENSOR_ICONS[event.sensorKind]}
+        color={isNew ? event.severity : 'onSurfaceVariant'}
+        size={38}
+      />
+      <View style={styles.content}>
+        <View style={styles.row}>
+          <AppText variant="bodyStrong" style={styles.wrappingText}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant" style={styles.time}>
+            {time}
+          </AppText>
+        </View>
+        <AppText variant="detail" color="onSurfaceVariant">
+          {body}
+        </AppText>
+        {isNew ? (
+          <View style={[styles.row, styles.status]}>
+            <StatusPill tone={event.severity} label={severity} />
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t('alerts.tapToAcknowledge')}
+            </AppText>
+          </View>
+        ) : (
+          <View style={[styles.acknowledgement, styles.status]}>
+            <Icon name="check" size={14} />
+            <AppText variant="caption" color="onSurfaceVariant" style={styles.wrappingText}>
+              {t('common.pair', { first: severity, second: t('alerts.acknowledged') })}
+            </AppText>
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.gap },
+  content: { flex: 1, gap: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  wrappingText: { flexShrink: 1 },
+  time: { fontVariant: ['tabular-nums'] },
+  // As tall as a pill, so that acknowledging a card does not move the ones below it.
+  status: { minHeight: 24, marginTop: 6 },
+  acknowledgement: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
