@@ -2,19 +2,16 @@ import type { ComponentType } from 'react';
 
 import type { SensorKind } from '../domain/sensorRules';
 import { BatteryDetailScreen } from '../screens/battery/BatteryDetailScreen';
-import { BatteryLimitsScreen } from '../screens/battery/BatteryLimitsScreen';
 import { HvacDetailScreen } from '../screens/climate/HvacDetailScreen';
 import { InteriorDetailScreen } from '../screens/climate/InteriorDetailScreen';
-import { InteriorLimitsScreen } from '../screens/climate/InteriorLimitsScreen';
 import { DrawbarDetailScreen } from '../screens/drawbar/DrawbarDetailScreen';
 import { DrawbarLimitsScreen } from '../screens/drawbar/DrawbarLimitsScreen';
 import { FillLevelDetailScreen } from '../screens/fillLevel/FillLevelDetailScreen';
-import { GasLimitsScreen } from '../screens/fillLevel/GasLimitsScreen';
-import { TankLimitsScreen } from '../screens/fillLevel/TankLimitsScreen';
 import { GasLeakDetailScreen } from '../screens/gasLeak/GasLeakDetailScreen';
 import { OpeningsDetailScreen } from '../screens/openings/OpeningsDetailScreen';
 import { TyreLimitsScreen } from '../screens/tyres/TyreLimitsScreen';
 import { TyresDetailScreen } from '../screens/tyres/TyresDetailScreen';
+import { NumericLimitsScreen } from '../screens/sensor/NumericLimitsScreen';
 import type { SensorScreenProps } from '../screens/sensor/SensorScreenProps';
 
 type KindScreens<Kind extends SensorKind> = Partial<
@@ -24,12 +21,12 @@ type KindScreens<Kind extends SensorKind> = Partial<
 /** The screen that each sensor kind shows for each route. */
 export const SENSOR_SCREENS: { [Kind in SensorKind]: KindScreens<Kind> } = {
   drawbar: { SensorDetail: DrawbarDetailScreen, SensorLimits: DrawbarLimitsScreen },
-  freshTank: { SensorDetail: FillLevelDetailScreen, SensorLimits: TankLimitsScreen },
-  wasteTank: { SensorDetail: FillLevelDetailScreen, SensorLimits: TankLimitsScreen },
-  gasLevel: { SensorDetail: FillLevelDetailScreen, SensorLimits: GasLimitsScreen },
-  battery: { SensorDetail: BatteryDetailScreen, SensorLimits: BatteryLimitsScreen },
+  freshTank: { SensorDetail: FillLevelDetailScreen, SensorLimits: NumericLimitsScreen },
+  wasteTank: { SensorDetail: FillLevelDetailScreen, SensorLimits: NumericLimitsScreen },
+  gasLevel: { SensorDetail: FillLevelDetailScreen, SensorLimits: NumericLimitsScreen },
+  battery: { SensorDetail: BatteryDetailScreen, SensorLimits: NumericLimitsScreen },
   tyre: { SensorDetail: TyresDetailScreen, SensorLimits: TyreLimitsScreen },
-  interiorTemp: { SensorDetail: InteriorDetailScreen, SensorLimits: InteriorLimitsScreen },
+  interiorTemp: { SensorDetail: InteriorDetailScreen, SensorLimits: NumericLimitsScreen },
   hvac: { SensorDetail: HvacDetailScreen },
   gasLeak: { SensorDetail: GasLeakDetailScreen },
   opening: { SensorDetail: OpeningsDetailScreen },

@@ -9,12 +9,12 @@ import { connection } from './connection';
 import { detail } from './detail';
 import { drawbar } from './drawbar';
 import { editor } from './editor';
-import { fillLevel } from './fillLevel';
 import { gasLeak } from './gasLeak';
 import { guard } from './guard';
 import { history } from './history';
 import { launch } from './launch';
 import { level } from './level';
+import { limitsSummary } from './limitsSummary';
 import { notificationChannels } from './notificationChannels';
 import { numericSensors } from './numericSensors';
 import { openings } from './openings';
@@ -23,6 +23,7 @@ import { pairing } from './pairing';
 import { sensors } from './sensors';
 import { settings } from './settings';
 import { time } from './time';
+import { trend } from './trend';
 import { tyres } from './tyres';
 import { units } from './units';
 import { vehicles } from './vehicles';
@@ -39,12 +40,12 @@ export const en = {
   detail,
   drawbar,
   editor,
-  fillLevel,
   gasLeak,
   guard,
   history,
   launch,
   level,
+  limitsSummary,
   notificationChannels,
   numericSensors,
   openings,
@@ -53,6 +54,7 @@ export const en = {
   sensors,
   settings,
   time,
+  trend,
   tyres,
   units,
   vehicles,

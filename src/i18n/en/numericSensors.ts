@@ -8,7 +8,6 @@ export const numericSensors = {
       normal: 'Plenty left',
       percent: { below: { warning: 'Running low', critical: 'Refill now' } },
     },
-    limitsSummary: 'Amber below {{warningPercent}}, red below {{criticalPercent}}',
     fields: {
       warningPercent: { label: 'Amber below', description: 'Time to plan a refill.' },
       criticalPercent: { label: 'Red below', description: 'Refill before the pump runs dry.' },
@@ -19,7 +18,6 @@ export const numericSensors = {
       normal: 'Room left',
       percent: { above: { warning: 'Almost full', critical: 'Empty it now' } },
     },
-    limitsSummary: 'Amber above {{warningPercent}}, red above {{criticalPercent}}',
     fields: {
       warningPercent: { label: 'Amber above', description: 'Time to find a disposal point.' },
       criticalPercent: { label: 'Red above', description: 'Empty it before the drains back up.' },
@@ -27,7 +25,6 @@ export const numericSensors = {
   },
   gasLevel: {
     statuses: { normal: 'Plenty left', percent: { below: { warning: 'Running low' } } },
-    limitsSummary: 'Amber below {{warningPercent}}',
     fields: {
       warningPercent: {
         label: 'Amber below',
@@ -41,8 +38,6 @@ export const numericSensors = {
       percent: { below: { warning: 'Charge low', critical: 'Charge very low' } },
       voltage: { below: { critical: 'Voltage low' } },
     },
-    limitsSummary:
-      'Amber below {{warningPercent}}, red below {{criticalPercent}} or {{criticalVolts}}',
     fields: {
       warningPercent: { label: 'Amber below', description: 'Time to save power or plug in.' },
       criticalPercent: {
@@ -60,7 +55,6 @@ export const numericSensors = {
       normal: 'Within limits',
       temperature: { below: { warning: 'Too cold' }, above: { warning: 'Too hot' } },
     },
-    limitsSummary: 'Amber below {{minCelsius}} or above {{maxCelsius}}',
     fields: {
       minCelsius: {
         label: 'Lowest temperature',

@@ -1,3 +1,27 @@
-import type { FC } from 'react';
+import type { ReactNode } from 'react';
 
-export const FillLevelDetailScreen: FC<object> = () => null;
+import { HistoryCard } from '../../components/charts/HistoryCard';
+import { useFormatter } from '../../hooks/useStores';
+import { describeThresholds } from '../sensor/numericSensorText';
+import { SensorDetailLayout } from '../sensor/SensorDetailLayout';
+import type { SensorScreenProps } from '../sensor/SensorScreenProps';
+import { VesselCard } from '../sensor/VesselCard';
+import type { FillLevelKind } from './FillLevelKind';
+import { FILL_LEVEL_SHAPES } from './fillLevelShapes';
+
+export function FillLevelDetailScreen({
+  vehicle,
+  sensor,
+}: SensorScreenProps<FillLevelKind>): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <SensorDetailLayout
+      vehicle={vehicle}
+      sensor={sensor}
+      limitsSummary={describeThresholds(sensor, formatter)}
+    >
+      <VesselCard sensor={sensor} shape={FILL_LEVEL_SHAPES[sensor.kind]} />
+      <HistoryCard sensor={sensor} />
+    </SensorDetailLayout>
+  );
+}

@@ -1,0 +1,12 @@
+export const trend = {
+  dayAgo: {
+    up: 'Up from {{value}} a day ago',
+    down: 'Down from {{value}} a day ago',
+    unchanged: 'The same as a day ago',
+  },
+  sinceTime: {
+    up: 'Up from {{value}} since {{time}}',
+    down: 'Down from {{value}} since {{time}}',
+    unchanged: 'No overall change since {{time}}',
+  },
+} as const;

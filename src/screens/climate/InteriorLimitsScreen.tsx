@@ -1,3 +1,0 @@
-import type { FC } from 'react';
-
-export const InteriorLimitsScreen: FC<object> = () => null;

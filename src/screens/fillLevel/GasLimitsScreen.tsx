@@ -1,3 +1,0 @@
-import type { FC } from 'react';
-
-export const GasLimitsScreen: FC<object> = () => null;

@@ -1,3 +1,0 @@
-import type { FC } from 'react';
-
-export const TankLimitsScreen: FC<object> = () => null;
