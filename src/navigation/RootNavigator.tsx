@@ -47,7 +47,11 @@ export function RootNavigator(): ReactNode {
               component={VehicleDimensionsScreen}
               options={EDITOR_OPTIONS}
             />
-            <Stack.Screen name="SensorDetail" component={SensorRoute} />
+            <Stack.Screen
+              name="SensorDetail"
+              component={SensorRoute}
+              getId={({ params }) => `${params.vehicleId}/${params.sensorId}`}
+            />
             <Stack.Screen name="SensorLimits" component={SensorRoute} options={EDITOR_OPTIONS} />
             <Stack.Screen name="SensorReadings" component={SensorRoute} />
             <Stack.Screen name="DrawbarMeasuring" component={DrawbarMeasuringScreen} />
