@@ -1,1 +1,37 @@
-export const vehicles = {} as const;
+export const vehicles = {
+  title: 'Vehicles',
+  add: 'Add vehicle',
+  empty: { title: 'Welcome aboard', message: "No vehicle yet – add your vehicle's sensor hub" },
+  types: { motorhome: 'Motorhome', caravan: 'Caravan' },
+  updated: 'Updated {{time}}',
+  neverUpdated: 'No update yet',
+  summary: {
+    newAlerts_one: '{{count}} new alert',
+    newAlerts_other: '{{count}} new alerts',
+    status_one: '{{status}}: {{name}}',
+    status_other: '{{status}}: {{count}} sensors',
+    allNormal: 'All readings normal',
+    lastNormal: 'Last readings normal',
+    allStale: 'Readings out of date',
+    someStale_one: '{{count}} reading out of date',
+    someStale_other: '{{count}} readings out of date',
+    noReadings: 'No readings yet',
+  },
+  codeRequired: 'Enter the pairing code for {{nickname}} again',
+  menu: 'Options for {{nickname}}',
+  closeMenu: 'Close menu',
+  actions: { rename: 'Rename', remove: 'Remove' },
+  nickname: {
+    label: 'Nickname',
+    placeholder: 'What do you call it?',
+    counter: '{{length}}/{{max}}',
+    error: 'Enter a nickname of 1 to {{max}} characters.',
+  },
+  rename: { title: 'Rename vehicle' },
+  remove: {
+    title: 'Remove {{nickname}}?',
+    message:
+      'Its sensors, readings and alerts are deleted from this phone, and its alarms stop. This cannot be undone.',
+    confirm: 'Remove vehicle',
+  },
+} as const;

@@ -1,26 +1,76 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppButton } from '../../components/AppButton';
+import { BluetoothNotice } from '../../components/BluetoothNotice';
+import { EmptyState } from '../../components/EmptyState';
+import { VehicleSideView } from '../../components/illustrations/VehicleSideView';
 import { Screen } from '../../components/layout/Screen';
+import { RoundButton } from '../../components/RoundButton';
+import { SectionTitle } from '../../components/SectionTitle';
 import { Wordmark } from '../../components/Wordmark';
 import { useVehicles } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../routes';
+import { spacing } from '../../theme/metrics';
+import { VehicleListItem } from './VehicleListItem';
 
 export function VehiclesScreen({ navigation }: RootScreenProps<'Vehicles'>): ReactNode {
+  const { t } = useTranslation();
   const vehicles = useVehicles();
+  const isEmpty = vehicles.length === 0;
+
   return (
-    <Screen header={<Wordmark fontSize={26} />}>
-      {vehicles.map(({ id, nickname }) => (
-        <Card
-          key={id}
-          isHero
-          aria-label={nickname}
-          onPress={() => navigation.navigate('VehicleTabs', { vehicleId: id })}
-        >
-          <AppText variant="title">{nickname}</AppText>
-        </Card>
-      ))}
+    <Screen
+      hasIconPattern={isEmpty}
+      header={
+        <View style={styles.header}>
+          <Wordmark fontSize={26} />
+          <RoundButton
+            icon="cog"
+            label={t('common.tabs.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </View>
+      }
+      footer={
+        <AppButton
+          icon="plus"
+          label={t('vehicles.add')}
+          onPress={() => navigation.navigate('AddVehicle')}
+        />
+      }
+    >
+      {isEmpty ? (
+        <EmptyState
+          illustration={<VehicleSideView type="caravan" width={240} />}
+          title={t('vehicles.empty.title')}
+          message={t('vehicles.empty.message')}
+        />
+      ) : (
+        <>
+          <BluetoothNotice />
+          <View>
+            <SectionTitle title={t('vehicles.title')} />
+            <View style={styles.list}>
+              {vehicles.map((vehicle) => (
+                <VehicleListItem key={vehicle.id} vehicle={vehicle} />
+              ))}
+            </View>
+          </View>
+        </>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.card,
+    paddingHorizontal: spacing.gutter,
+  },
+  list: { gap: spacing.gap },
+});
