@@ -13,6 +13,12 @@ function createPhoneProject(platform) {
       '<rootDir>/src/{adapters,navigation,screens,components,hooks}/**/*.test.{ts,tsx}',
       '<rootDir>/src/__tests__/*.test.{ts,tsx}',
     ],
+    // Metro loads these entry points. Babel finds no gesture worklets in the CommonJS build.
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: [
       '<rootDir>/src/__tests__/setUpLibraryMocks.ts',
       '<rootDir>/src/__tests__/setUpConsoleCheck.ts',
