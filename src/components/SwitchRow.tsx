@@ -12,6 +12,7 @@ interface SwitchRowProps {
   title: string;
   description?: string;
   icon?: IconName;
+  iconColor?: ColorName;
   isOn: boolean;
   onColor?: ColorName;
   /** Shows a lock, and ignores presses. */
