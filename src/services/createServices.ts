@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 import type { ReadingQueries } from '../database/readingRepository';
 import { createI18n } from '../i18n/createI18n';
 import type { Dependencies } from '../platform/Dependencies';
+import { createAccountServices, type AccountServices } from './account/createAccountServices';
 import { createAlertService, type AlertService } from './alerts/alertService';
 import { createBluetoothService, type BluetoothService } from './bluetoothService';
 import { createLaunchService, type LaunchService } from './launchService';
@@ -17,10 +18,13 @@ import { createSessionService, type SessionService } from './sessionService';
 import { createSettingsService, type SettingsService } from './settingsService';
 import { createVehicleService, type VehicleService } from './vehicleService';
 
-export interface Services extends Pick<
-  ServiceContext,
-  'stores' | 'appLifecycle' | 'crashReporter' | 'deviceControls' | 'tiltSensor' | 'appVersion'
-> {
+export interface Services
+  extends
+    AccountServices,
+    Pick<
+      ServiceContext,
+      'stores' | 'appLifecycle' | 'crashReporter' | 'deviceControls' | 'tiltSensor' | 'appVersion'
+    > {
   i18n: i18n;
   hasForegroundService: boolean;
   launch: LaunchService;
@@ -44,6 +48,7 @@ export function createServices(dependencies: Dependencies): Services {
   const retention = createRetentionService(context);
   const monitoring = createMonitoringService(context, bluetooth, retention);
   const session = createSessionService(context, monitoring);
+  const vehicles = createVehicleService(context, monitoring);
   syncForegroundService(context);
 
   return {
@@ -57,12 +62,13 @@ export function createServices(dependencies: Dependencies): Services {
     hasForegroundService: context.foregroundService !== null,
     launch: createLaunchService(context, settings, session, retention),
     session,
+    ...createAccountServices(context, session, vehicles, settings),
     settings,
     bluetooth,
     notifications: createNotificationService(context),
     monitoring,
     pairing: createPairingService(context, monitoring),
-    vehicles: createVehicleService(context, monitoring),
+    vehicles,
     sensors: createSensorService(context, monitoring),
     alerts: createAlertService(context),
     history: context.repositories.readings,

@@ -1,0 +1,68 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AccountApi } from '../../api/accountApi';
+import type { ApiFailure } from '../../api/ApiOutcome';
+import type { ServiceContext } from '../serviceContext';
+import type { SettingsService } from '../settingsService';
+import type { VehicleService } from '../vehicleService';
+import type { AccountService } from './accountService';
+
+interface DeletionState {
+  /** The user whose deletion got a 401, which signed them out with their data still stored. */
+  rejectedUserId: string | null;
+}
+
+/** Both deletions reject, and leave the user signed in, when the database cannot be written. */
+export interface DeletionService {
+  store: StoreApi<DeletionState>;
+  /** Deletes the signed-in user's account and, if the server confirms that, the local data. */
+  deleteAllData(userId: string): Promise<{ result: 'success' } | ApiFailure>;
+  /** Deletes the vehicles of `userId`, resets the settings and signs out. Other users' data stays. */
+  deleteLocalData(userId: string): Promise<void>;
+  dismissRejection(): void;
+}
+
+export function createDeletionService(
+  context: ServiceContext,
+  api: AccountApi,
+  account: AccountService,
+  vehicles: VehicleService,
+  settings: SettingsService,
+): DeletionService {
+  const { repositories, crashReporter, runDetached } = context;
+  const store = createStore<DeletionState>(() => ({ rejectedUserId: null }));
+  // A deleted account's token gets a 401, so a retry after a database failure skips the server.
+  let deletedUserId: string | undefined;
+
+  function dismissRejection(): void {
+    store.setState({ rejectedUserId: null });
+  }
+
+  async function deleteLocalData(userId: string): Promise<void> {
+    for (const { id } of await repositories.vehicles.listVehicles(userId)) {
+      await vehicles.removeVehicle(id);
+    }
+    settings.resetSettings();
+    account.signOut();
+    dismissRejection();
+    runDetached('database.compact', repositories.compactDatabase);
+    runDetached('crashReporter.clear', crashReporter.clearStoredData);
+  }
+
+  return {
+    store,
+    deleteLocalData,
+    dismissRejection,
+
+    async deleteAllData(userId) {
+      if (userId !== deletedUserId) {
+        const outcome = await api.deleteAccount();
+        if (outcome.result === 'sessionExpired') store.setState({ rejectedUserId: userId });
+        if (outcome.result !== 'success') return outcome;
+        deletedUserId = userId;
+      }
+      await deleteLocalData(userId);
+      return { result: 'success' };
+    },
+  };
+}
