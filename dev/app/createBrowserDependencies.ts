@@ -49,13 +49,14 @@ export function createBrowserDependencies(
   apiUrl: string,
 ): BrowserDependencies {
   // In the passkey popup, this passes the redirect to the window that opened it.
-  maybeCompleteAuthSession();
+  const isPasskeyPopup = maybeCompleteAuthSession().type === 'success';
 
   globalThis.browserDependencies = {
     hubTransport,
     notifier: createRecordingNotifier(),
     crashReporter: consoleCrashReporter,
-    openDatabase: openSqliteDatabase,
+    // SQLite opens in one window at a time, so the popup stays on the splash screen until it closes.
+    openDatabase: isPasskeyPopup ? () => new Promise(() => {}) : openSqliteDatabase,
     secureStorage: unencryptedSecureStorage,
     keyValueStorage: AsyncStorage,
     appLifecycle: createAppLifecycle(),
