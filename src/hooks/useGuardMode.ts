@@ -5,9 +5,13 @@ import { useServices } from './useServices';
 import { useSnackbar } from './useSnackbar';
 import { useDeviceState, useFormatter, useSensorSelection, useSetting } from './useStores';
 
+type GuardObstacle = 'notConnected' | 'alertTypeOff' | 'notificationsOff' | 'noSensors';
+
 interface GuardMode {
   /** Why guard mode cannot alert although it is on. Null while it is off or armed. */
   warningText: string | null;
+  /** True when a change in Settings removes the reason in `warningText`. */
+  isBlockedBySettings: boolean;
   setGuardMode: (isOn: boolean) => void;
 }
 
@@ -22,15 +26,19 @@ export function useGuardMode(vehicle: LiveVehicle): GuardMode {
     sensors.some(({ kind, enabled, isStale }) => kind === 'opening' && enabled && !isStale),
   );
 
-  function describeObstacle(): string | null {
-    if (vehicle.connection !== 'connected') return t('guard.obstacles.notConnected');
-    if (!alertToggles.openingWhileGuarded) return t('guard.obstacles.alertTypeOff');
-    if (notificationPermission !== 'granted') return t('guard.obstacles.notificationsOff');
-    return hasWatchedOpening ? null : t('guard.obstacles.noSensors');
+  function findObstacle(): GuardObstacle | null {
+    if (vehicle.connection !== 'connected') return 'notConnected';
+    if (!alertToggles.openingWhileGuarded) return 'alertTypeOff';
+    if (notificationPermission !== 'granted') return 'notificationsOff';
+    return hasWatchedOpening ? null : 'noSensors';
   }
 
+  const obstacle = findObstacle();
+  const obstacleText = obstacle && t(`guard.obstacles.${obstacle}`);
+
   return {
-    warningText: vehicle.guardMode ? describeObstacle() : null,
+    warningText: vehicle.guardMode ? obstacleText : null,
+    isBlockedBySettings: obstacle === 'alertTypeOff' || obstacle === 'notificationsOff',
 
     setGuardMode(isOn) {
       const openSensors = vehicles.setGuardMode(vehicle.id, isOn);
@@ -38,7 +46,7 @@ export function useGuardMode(vehicle: LiveVehicle): GuardMode {
         const names = openSensors.map(formatter.formatSensorName).join(', ');
         showSnackbar({ text: t('guard.alreadyOpen', { names }) });
       } else if (isOn) {
-        showSnackbar({ text: describeObstacle() ?? t('guard.turnedOn') });
+        showSnackbar({ text: obstacleText ?? t('guard.turnedOn') });
       }
     },
   };

@@ -7,6 +7,7 @@ export const history = {
     day: 'Chart of the last 24 hours',
     week: 'Chart of the last 7 days',
   },
+  noData: 'No data',
   lowest: 'Lowest',
   highest: 'Highest',
   justStarted: 'No history yet. It builds up while this phone is connected.',

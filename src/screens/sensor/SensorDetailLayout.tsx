@@ -16,6 +16,8 @@ import { useSensorNavigation } from './useSensorNavigation';
 interface SensorDetailLayoutProps extends SensorScreenProps {
   /** Defaults to the sensor's name. */
   title?: string;
+  /** True when `children` show several sensors, of which `sensor` is the selected one. */
+  isInGroup?: boolean;
   /** The limits in words. Without it the screen offers no editor. */
   limitsSummary?: string;
   /** A further row below "All readings". */
@@ -28,6 +30,7 @@ export function SensorDetailLayout({
   vehicle,
   sensor,
   title,
+  isInGroup,
   limitsSummary,
   extraRow,
   children,
@@ -60,18 +63,22 @@ export function SensorDetailLayout({
     />
   );
 
+  // In a group it follows `children`, so that selecting a sensor moves nothing under the finger.
+  const staleNotice = isConnected && sensor.isStale && (
+    <NoticeCard
+      tone="neutral"
+      title={t('detail.stale.title')}
+      message={t('detail.stale.message')}
+    />
+  );
+
   return (
     <Screen header={header}>
       <ConnectionNotice vehicle={vehicle} />
-      {isConnected && sensor.isStale && (
-        <NoticeCard
-          tone="neutral"
-          title={t('detail.stale.title')}
-          message={t('detail.stale.message')}
-        />
-      )}
+      {!isInGroup && staleNotice}
       {children}
-      <ListGroup>
+      {isInGroup && staleNotice}
+      <ListGroup title={isInGroup ? formatter.formatSensorName(sensor) : undefined}>
         {hasEditor && (
           <ListRow
             icon="tune-variant"

@@ -25,6 +25,20 @@ export interface LimitsEditor<Kind extends SensorKind> {
   previewSensor: LiveSensor<Kind>;
 }
 
+/** Returns `sensor` as it would be with `settings` saved. */
+export function createPreviewSensor<Kind extends SensorKind>(
+  sensor: LiveSensor<Kind>,
+  settings: SensorSettings<Kind>,
+): LiveSensor<Kind> {
+  const draftSensor = createSensor(sensor, sensor.kind, settings);
+  return {
+    ...sensor,
+    ...draftSensor,
+    status: evaluateStatus(draftSensor, sensor, false),
+    isHvacIneffective: false,
+  };
+}
+
 export function useLimitsEditor<Kind extends SensorKind>(
   sensor: LiveSensor<Kind>,
 ): LimitsEditor<Kind> {
@@ -34,7 +48,6 @@ export function useLimitsEditor<Kind extends SensorKind>(
   );
   const [isEnabled, setEnabled] = useState(sensor.enabled);
   const settings = { thresholds: form.values, enabled: isEnabled };
-  const draftSensor = createSensor(sensor, sensor.kind, settings);
 
   return {
     form,
@@ -42,11 +55,6 @@ export function useLimitsEditor<Kind extends SensorKind>(
     setEnabled,
     hasChanges: form.hasChanges || isEnabled !== sensor.enabled,
     conflict: findThresholdConflict(sensor.kind, form.values),
-    previewSensor: {
-      ...sensor,
-      ...draftSensor,
-      status: evaluateStatus(draftSensor, sensor, false),
-      isHvacIneffective: false,
-    },
+    previewSensor: createPreviewSensor(sensor, settings),
   };
 }

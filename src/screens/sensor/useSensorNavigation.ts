@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 
 import type { SensorIdentity } from '../../domain/sensor';
 
@@ -6,6 +6,8 @@ interface SensorNavigation {
   openDetail: () => void;
   openLimits: () => void;
   openReadings: () => void;
+  /** Makes this the sensor of the current screen, which shows several of its kind. */
+  selectSensor: () => void;
 }
 
 export function useSensorNavigation(sensor: SensorIdentity): SensorNavigation {
@@ -15,5 +17,6 @@ export function useSensorNavigation(sensor: SensorIdentity): SensorNavigation {
     openDetail: () => navigation.navigate('SensorDetail', params),
     openLimits: () => navigation.navigate('SensorLimits', params),
     openReadings: () => navigation.navigate('SensorReadings', params),
+    selectSensor: () => navigation.dispatch(CommonActions.setParams(params)),
   };
 }
