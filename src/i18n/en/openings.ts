@@ -1,1 +1,15 @@
-export const openings = {} as const;
+export const openings = {
+  title: 'Doors & windows',
+  allClosed: 'All closed',
+  openCount: '{{count}} open',
+  closedCount: '{{count}} of {{total}} closed',
+  staleGroup_one: '{{names}} {{lastSeen}}',
+  staleGroup_other: '{{count}} sensors {{lastSeen}}',
+  openUnit: 'open',
+  total_one: 'of 1 door or window',
+  total_other: 'of {{count}} doors and windows',
+  activity: 'Activity',
+  since: '{{state}} since {{time}}',
+  sinceAtLeast: '{{state}} since at least {{time}}',
+  alertsDescription: 'While guard mode is on, on this phone',
+} as const;

@@ -1,30 +1,53 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode } from 'react';
 
 import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { LiveVehicle } from '../../domain/vehicle';
-import { useSensorsOfKind } from '../../hooks/useStores';
-import { DrawbarTile } from '../drawbar/DrawbarTile';
+import { useFormatter, useSensorSelection } from '../../hooks/useStores';
+import type { Formatter } from '../../i18n/formatter';
+import { CheckLimitsCard } from './CheckLimitsCard';
+import { EmptyOverview } from './EmptyOverview';
+import { GuardButton } from './GuardButton';
+import { GuardNotice } from './GuardNotice';
+import { TileGrid } from './TileGrid';
 
-export function OverviewScreen({ vehicle }: { vehicle: LiveVehicle }): ReactNode {
-  const { t } = useTranslation();
-  const drawbars = useSensorsOfKind(vehicle.id, 'drawbar');
+/** "Connected · just now". While disconnected it gives the age, and a notice gives the reason. */
+function describeConnection({ connection, lastSeen }: LiveVehicle, formatter: Formatter): string {
+  const { t } = formatter;
+  const state = t(`connection.states.${connection}`);
+  if (lastSeen === null || connection === 'connecting') return state;
+
+  const age = formatter.formatLastSeen(lastSeen);
+  if (connection === 'connected') return t('common.pair', { first: state, second: age });
+  return lastSeen === 'recent' ? t('time.lastSeen', { time: age }) : age;
+}
+
+/** Memoized, because the tab navigator renders again whenever its alert badge changes. */
+export const OverviewScreen = memo(function OverviewScreen({
+  vehicle,
+}: {
+  vehicle: LiveVehicle;
+}): ReactNode {
+  const formatter = useFormatter();
+  const hasTiles = useSensorSelection(vehicle.id, (sensors) =>
+    sensors.some(({ kind }) => kind !== 'level'),
+  );
   return (
     <Screen
       header={
         <ScreenHeader
           title={vehicle.nickname}
-          subtitle={t(`connection.states.${vehicle.connection}`)}
+          subtitle={describeConnection(vehicle, formatter)}
           isLive={vehicle.connection === 'connected'}
+          action={<GuardButton vehicle={vehicle} />}
         />
       }
     >
       <ConnectionNotice vehicle={vehicle} />
-      {drawbars.map((sensor) => (
-        <DrawbarTile key={sensor.id} sensor={sensor} />
-      ))}
+      <GuardNotice vehicle={vehicle} />
+      <CheckLimitsCard vehicleId={vehicle.id} />
+      {hasTiles ? <TileGrid vehicle={vehicle} /> : <EmptyOverview vehicle={vehicle} />}
     </Screen>
   );
-}
+});

@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+
+import type { HistoryPeriod, StateInterval, TimeSpan } from '../domain/history';
+import type { LiveSensor } from '../domain/sensor';
+import { appendLatestState } from '../domain/stateHistory';
+import { useHistoryQuery, type HistoryResult } from './useHistoryQuery';
+import { useServices } from './useServices';
+
+/**
+ * Loads the state intervals of each sensor id. `liveSensors` must be memoized; a new array, as
+ * after a change of state, loads them again at once.
+ */
+export function useStateHistory(
+  liveSensors: LiveSensor[],
+  period: HistoryPeriod,
+): HistoryResult<Map<string, StateInterval[]>> {
+  const { history, sensors } = useServices();
+  const loadIntervals = useCallback(
+    async (span: TimeSpan) => {
+      const intervalsById = new Map<string, StateInterval[]>();
+      for (const sensor of liveSensors) {
+        const latestReading = sensors.getLatestReading(sensor);
+        const storedIntervals = await history.listStateIntervals(sensor, span);
+        intervalsById.set(sensor.id, appendLatestState(storedIntervals, span, latestReading));
+      }
+      return intervalsById;
+    },
+    [history, sensors, liveSensors],
+  );
+  return useHistoryQuery(period, loadIntervals);
+}
