@@ -4,22 +4,26 @@ import { useEffect } from 'react';
 import { useServices } from '../hooks/useServices';
 import type { RootStackParamList } from '../routes';
 
-/** Opens the sensor of each tapped notification. A tap that launched the app waits for `isReady`. */
+/**
+ * Opens the sensor of each tapped notification, or its vehicle's alerts once that sensor is
+ * removed. A tap that launched the app waits for `isReady`.
+ */
 export function useAlertTapNavigation(
   navigation: NavigationContainerRef<RootStackParamList>,
   isReady: boolean,
 ): void {
-  const { alerts } = useServices();
+  const { alerts, stores } = useServices();
   useEffect(() => {
     if (!isReady) return undefined;
-    return alerts.watchAlertTaps(({ vehicleId, sensorId }) =>
-      navigation.reset({
-        routes: [
-          { name: 'Vehicles' },
-          { name: 'VehicleTabs', params: { vehicleId } },
-          { name: 'SensorDetail', params: { vehicleId, sensorId } },
-        ],
-      }),
-    );
-  }, [alerts, isReady, navigation]);
+    return alerts.watchAlertTaps(({ vehicleId, sensorId }) => {
+      const hasSensor = stores.sensors.getList(vehicleId).some(({ id }) => id === sensorId);
+      const vehicleRoutes = hasSensor
+        ? [
+            { name: 'VehicleTabs', params: { vehicleId } },
+            { name: 'SensorDetail', params: { vehicleId, sensorId } },
+          ]
+        : [{ name: 'VehicleTabs', params: { vehicleId, screen: 'Alerts' } }];
+      navigation.reset({ routes: [{ name: 'Vehicles' }, ...vehicleRoutes] });
+    });
+  }, [alerts, isReady, navigation, stores]);
 }
