@@ -39,7 +39,7 @@ export const settings = {
     title: 'When alarms reach you',
     range:
       'Alarms only reach you while this phone is within Bluetooth range of the hub, in the background too where your phone allows it.',
-    silentMode: 'A silenced phone stays silent, even for a gas leak.',
+    silentMode: 'A silenced phone stays silent, even for a gas leak. Leave its sound on overnight.',
     closedApp: 'Alarms stop if you swipe Hitchlight closed. Leave it running in the background.',
     batterySaving:
       'Some makers’ battery saving can still stop Hitchlight. Set its battery use to unrestricted in your phone’s settings.',

@@ -13,6 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import { useFormatter } from '../../hooks/useStores';
 import { describeAlert } from '../../i18n/describeAlert';
 import { spacing } from '../../theme/metrics';
+import { LIMITED_FONT_SCALE } from '../../theme/typography';
 
 /** A new event is a button in its severity's colour. An acknowledged one is plain text. */
 export function AlertCard({ event }: { event: AlertEvent }): ReactNode {
@@ -40,11 +41,16 @@ export function AlertCard({ event }: { event: AlertEvent }): ReactNode {
         size={38}
       />
       <View style={styles.content}>
-        <View style={styles.row}>
-          <AppText variant="bodyStrong" style={styles.wrappingText}>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong" style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="caption" color="onSurfaceVariant" style={styles.time}>
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={styles.time}
+          >
             {time}
           </AppText>
         </View>
@@ -52,16 +58,16 @@ export function AlertCard({ event }: { event: AlertEvent }): ReactNode {
           {body}
         </AppText>
         {isNew ? (
-          <View style={[styles.row, styles.status]}>
+          <View style={[styles.status, styles.newStatus]}>
             <StatusPill tone={event.severity} label={severity} />
-            <AppText variant="caption" color="onSurfaceVariant">
+            <AppText variant="caption" color="onSurfaceVariant" style={styles.statusText}>
               {t('alerts.tapToAcknowledge')}
             </AppText>
           </View>
         ) : (
-          <View style={[styles.acknowledgement, styles.status]}>
+          <View style={styles.status}>
             <Icon name="check" size={14} />
-            <AppText variant="caption" color="onSurfaceVariant" style={styles.wrappingText}>
+            <AppText variant="caption" color="onSurfaceVariant" style={styles.statusText}>
               {t('common.pair', { first: severity, second: t('alerts.acknowledged') })}
             </AppText>
           </View>
@@ -74,16 +80,17 @@ export function AlertCard({ event }: { event: AlertEvent }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.gap },
   content: { flex: 1, gap: 2 },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  wrappingText: { flexShrink: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
   time: { fontVariant: ['tabular-nums'] },
-  // As tall as a pill, so that acknowledging a card does not move the ones below it.
-  status: { minHeight: 24, marginTop: 6 },
-  acknowledgement: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    // The height of a pill, so that acknowledging a card does not move the ones below it.
+    minHeight: 24,
+    marginTop: 6,
+  },
+  newStatus: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  statusText: { flexShrink: 1 },
 });

@@ -27,6 +27,7 @@ export function SoundRow(): ReactNode {
     <>
       <SwitchRow
         icon={isSoundMuted ? 'volume-off' : 'volume-high'}
+        iconColor={isSoundMuted ? 'warning' : undefined}
         title={t('settings.sound.title')}
         description={isSoundMuted ? t('settings.sound.muted') : undefined}
         isOn={!isSoundMuted}
