@@ -14,13 +14,17 @@ import { calculateTimelineBar } from './timelineGeometry';
 
 const SWATCH_SIZE = 12;
 
-type TimelineKind = 'opening' | 'gasLeak';
+export type TimelineKind = 'opening' | 'gasLeak' | 'hvac';
 
 /** In drawing order, so that the resting state never covers a short episode. */
 const STATE_LAYERS: Record<TimelineKind, { state: SensorState; color: ColorName }[]> = {
   opening: [
     { state: 'closed', color: 'outline' },
     { state: 'open', color: 'advisory' },
+  ],
+  hvac: [
+    { state: 'off', color: 'outline' },
+    { state: 'on', color: 'secondary' },
   ],
   gasLeak: [
     { state: 'ok', color: 'secondary' },
