@@ -1,3 +1,24 @@
-import type { FC } from 'react';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
 
-export const AddVehicleScreen: FC = () => null;
+import type { AddVehicleParamList } from './addVehicleRoutes';
+import { FormStep } from './FormStep';
+import { NotificationStep } from './NotificationStep';
+import { PermissionStep } from './PermissionStep';
+import { ScanStep } from './ScanStep';
+
+const Stack = createStackNavigator<AddVehicleParamList>();
+
+const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** Each step is a route, so that the header, Android's back button and a swipe all go back one. */
+export function AddVehicleScreen(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="PermissionStep" component={PermissionStep} />
+      <Stack.Screen name="ScanStep" component={ScanStep} />
+      <Stack.Screen name="FormStep" component={FormStep} />
+      <Stack.Screen name="NotificationStep" component={NotificationStep} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,89 @@
+import { createDrawbarFrame, createValueFrame } from '../../dev/harness/frames';
+import { CARAVAN_HUB, MOTORHOME_HUB } from '../../dev/simulator/simulatedHubs';
+import { expect, test } from '../support/fixtures';
+import { NEW_OWNER, setRadioState } from '../support/pairingFlow';
+
+async function openVehicleList(app) {
+  await app.launchApp();
+  await expect(app.getButton(/^Willow.*, Connected/)).toBeVisible();
+  await expect(app.getButton(/^Blue Van.*, Connected/)).toBeVisible();
+}
+
+async function swipeCard(app, page) {
+  const { x, y, width } = await app.getButton(/^Willow/).boundingBox();
+  await page.mouse.move(x + width - 30, y + 50);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 230, y + 50, { steps: 10 });
+  await page.mouse.up();
+}
+
+test('vehicles: empty', async ({ app }) => {
+  await app.launchApp(NEW_OWNER);
+  await expect(app.getText('Welcome aboard')).toBeVisible();
+  await app.captureScreen('vehicles-empty');
+});
+
+test('vehicles: statuses and connection states', async ({ app, page }) => {
+  await page.clock.install();
+  await openVehicleList(app);
+  await app.sendFrame(createValueFrame('freshTank', 15), MOTORHOME_HUB.id);
+  await app.stopHub(MOTORHOME_HUB.id);
+  await expect(app.getText('1 new alert')).toBeVisible();
+  await app.captureScreen('vehicles-list');
+  await setRadioState(page, { power: 'off' });
+  await page.clock.fastForward('24:00:00');
+  await expect(app.getText('Readings out of date')).toBeVisible();
+  await app.captureScreen('vehicles-bluetooth-off');
+});
+
+test('vehicles: connecting', async ({ app, page }) => {
+  await app.launchApp();
+  await setRadioState(page, { connectDelayMs: 60_000 });
+  await expect(app.getButton(/^Willow.*, Connecting/)).toBeVisible();
+  await app.captureScreen('vehicles-connecting');
+});
+
+test('vehicles: swipe, menu, rename and remove', async ({ app, page }) => {
+  await openVehicleList(app);
+  await swipeCard(app, page);
+  await expect(app.getButton('Remove')).toBeVisible();
+  await app.captureScreen('vehicles-swiped');
+  await app.pressButton('Rename');
+  await expect(app.getText('Rename vehicle')).toBeVisible();
+  await app.captureScreen('vehicles-rename');
+  await app.fillField('Nickname', ' ');
+  await app.pressButton('Save');
+  await expect(app.getText(/^Enter a nickname/)).toBeVisible();
+  await app.captureScreen('vehicles-rename-invalid');
+  await app.pressButton('Cancel');
+  await app.pressButton('Options for Willow');
+  await app.captureScreen('vehicles-menu');
+  await page.getByRole('menuitem', { name: 'Remove' }).click();
+  await expect(app.getText('Remove Willow?')).toBeVisible();
+  await app.captureScreen('vehicles-remove');
+});
+
+test('vehicles: code needed again', async ({ app, page }) => {
+  await openVehicleList(app);
+  await page.evaluate((hubId) => {
+    globalThis.hubSimulator.getHub(hubId).store.setState({ pairingCode: '654321' });
+  }, CARAVAN_HUB.id);
+  await setRadioState(page, { power: 'off' });
+  await setRadioState(page, { power: 'on' });
+  await expect(app.getButton(/^Enter the pairing code/)).toBeVisible();
+  await app.captureScreen('vehicles-code-required');
+  await app.pressButton(/^Enter the pairing code/);
+  await expect(app.getText('Pair again')).toBeVisible();
+  await app.captureScreen('vehicles-code-form');
+});
+
+test('vehicles: small phone', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launchSmallPhone();
+  await expect(app.getButton(/^Blue Van.*, Connected/)).toBeVisible();
+  await app.stopHub(MOTORHOME_HUB.id);
+  await page.clock.fastForward('24:00:00');
+  await app.sendFrame(createDrawbarFrame(40));
+  await expect(app.getText('Advisory: Drawbar load')).toBeVisible();
+  await app.captureScreen('vehicles-small');
+});
