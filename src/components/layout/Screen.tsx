@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -18,6 +22,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   hasIconPattern?: boolean;
   children: ReactNode;
 }
@@ -27,6 +32,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  scrollViewRef,
   hasIconPattern,
   children,
 }: ScreenProps): ReactNode {
@@ -43,6 +49,7 @@ export function Screen({
       <GlobalBanners />
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
