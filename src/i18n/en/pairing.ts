@@ -80,16 +80,17 @@ export const pairing = {
     attemptsLeft_other: '{{count}} attempts left',
   },
   type: { label: 'Type', error: 'Choose motorhome or caravan.' },
+  invalidForm: 'Check the fields marked in red.',
   pair: 'Pair',
   pending: 'Pairing…',
   locked: {
     title: 'Pairing is locked for {{minutes}}:{{seconds}}',
-    message: 'After three wrong codes, the hub accepts none for 5 minutes.',
+    message: 'The hub locks after three wrong codes. Check the digits, then try again.',
   },
   failures: {
     linkLost: {
       title: 'Could not reach the hub',
-      message: 'Move closer, check that it has power and try again.',
+      message: 'Move closer to the vehicle, check that the hub has power and try again.',
     },
     incompatible: {
       title: 'This hub is not compatible',

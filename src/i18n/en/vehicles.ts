@@ -17,7 +17,7 @@ export const vehicles = {
     someStale_other: '{{count}} readings out of date',
     noReadings: 'No readings yet',
   },
-  codeRequired: 'Enter the pairing code for {{nickname}} again',
+  codeRequired: 'Re-enter the code for {{nickname}}',
   menu: 'Options for {{nickname}}',
   closeMenu: 'Close menu',
   actions: { rename: 'Rename', remove: 'Remove' },
@@ -27,7 +27,7 @@ export const vehicles = {
     counter: '{{length}}/{{max}}',
     error: 'Enter a nickname of 1 to {{max}} characters.',
   },
-  rename: { title: 'Rename vehicle' },
+  rename: { title: 'Rename vehicle', message: 'The nickname also appears in its alerts.' },
   remove: {
     title: 'Remove {{nickname}}?',
     message:

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { BluetoothNotice } from '../../components/BluetoothNotice';
 import { FieldError } from '../../components/form/FieldError';
@@ -10,6 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { parseNickname, type VehicleType } from '../../domain/vehicle';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
+import { useSnackbar } from '../../hooks/useSnackbar';
 import type { StepProps } from './addVehicleRoutes';
 import { FormSection } from './FormSection';
 import { PairButton } from './PairButton';
@@ -21,6 +23,8 @@ import { VehicleTypePicker } from './VehicleTypePicker';
 export function FormStep({ navigation, route }: StepProps<'FormStep'>): ReactNode {
   const { t } = useTranslation();
   const { pairing, stores } = useServices();
+  const showSnackbar = useSnackbar();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const attempt = usePairingAttempt();
   const [nicknameText, setNicknameText] = useState('');
   const [type, setType] = useState<VehicleType | null>(null);
@@ -33,7 +37,13 @@ export function FormStep({ navigation, route }: StepProps<'FormStep'>): ReactNod
     Keyboard.dismiss();
     setHasSubmitted(true);
     const nickname = parseNickname(nicknameText);
-    if (!attempt.validateCode() || nickname === null || type === null) return;
+    if (!attempt.validateCode() || nickname === null || type === null) {
+      // The field with the error may be scrolled out of view.
+      showSnackbar({ text: t('pairing.invalidForm') });
+      return;
+    }
+    // The hub's answer appears below the code field.
+    scrollViewRef.current?.scrollTo({ y: 0 });
     await attempt.submitCode((code, signal) =>
       pairing.pairVehicle({ hubId, nickname, type }, code, signal),
     );
@@ -53,6 +63,7 @@ export function FormStep({ navigation, route }: StepProps<'FormStep'>): ReactNod
 
   return (
     <Screen
+      scrollViewRef={scrollViewRef}
       header={<StepHeader stepNumber={3} hubName={hubName} />}
       footer={<PairButton attempt={attempt} isPending={submit.isPending} onPress={submit.run} />}
     >

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/layout/Screen';
 import { ListGroup } from '../../components/ListGroup';
-import { spacing } from '../../theme/metrics';
 import { HubRow } from './HubRow';
 import { ScanIndicator } from './ScanIndicator';
 import { ScanProblemScreen } from './ScanProblemScreen';

@@ -34,6 +34,7 @@ export function RenameVehicleDialog({ vehicle, onDismiss }: RenameVehicleDialogP
   return (
     <DialogContent
       title={t('vehicles.rename.title')}
+      message={t('vehicles.rename.message')}
       actions={[{ label: t('common.save'), isPending: save.isPending, onPress: save.run }]}
       onDismiss={onDismiss}
     >

@@ -16,6 +16,9 @@ import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { VEHICLE_ACTIONS, type VehicleActionName } from './vehicleActions';
 import { describeLastUpdate, summarizeAlerts, summarizeSensors } from './vehicleSummary';
 
+/** A longer nickname would not fit beside the illustration at title size. */
+const MAX_TITLE_LENGTH = 14;
+
 interface VehicleCardProps {
   vehicle: LiveVehicle;
   onPress: () => void;
@@ -59,7 +62,9 @@ export function VehicleCard({ vehicle, onPress, onAction }: VehicleCardProps): R
     >
       <View style={styles.body}>
         <View style={styles.titles}>
-          <AppText variant="title">{vehicle.nickname}</AppText>
+          <AppText variant={vehicle.nickname.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+            {vehicle.nickname}
+          </AppText>
           <AppText variant="label" color="onSurfaceVariant" style={styles.type}>
             {typeText}
           </AppText>
@@ -100,7 +105,7 @@ const useStyles = createThemedStyles((palette) => ({
   },
   titles: { flexShrink: 1, alignItems: 'flex-start' },
   type: { marginBottom: spacing.sm },
-  illustration: { flex: 1, minWidth: 92, maxWidth: 148 },
+  illustration: { flex: 1, minWidth: 80, maxWidth: 148 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { countRows, setDatabaseReadOnly } from '../../../../dev/harness/phoneDatabase';
 import {
@@ -155,6 +156,17 @@ describe('going back', () => {
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     }
   });
+
+  if (Platform.OS === 'android') {
+    it('goes one step with the system back button', async () => {
+      await renderFormStep();
+
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await advanceClock(1000);
+
+      expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
+    });
+  }
 
   it('keeps typed text when the owner declines to discard it', async () => {
     await renderFormStep();

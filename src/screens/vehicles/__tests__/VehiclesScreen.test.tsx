@@ -116,7 +116,7 @@ describe('a card', () => {
 });
 
 describe('a vehicle whose stored code is refused', () => {
-  const NOTICE_NAME = /^Enter the pairing code for Willow again/;
+  const NOTICE_NAME = /^Re-enter the code for Willow/;
 
   async function renderCodeForm() {
     const { hub } = await renderVehicleList();
