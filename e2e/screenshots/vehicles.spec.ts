@@ -2,6 +2,7 @@ import { createDrawbarFrame, createValueFrame } from '../../dev/harness/frames';
 import { CARAVAN_HUB, MOTORHOME_HUB } from '../../dev/simulator/simulatedHubs';
 import { expect, test } from '../support/fixtures';
 import { NEW_OWNER, setRadioState } from '../support/pairingFlow';
+import { swipeHorizontally } from '../support/swipeHorizontally';
 
 async function openVehicleList(app) {
   await app.launchApp();
@@ -9,12 +10,16 @@ async function openVehicleList(app) {
   await expect(app.getButton(/^Blue Van.*, Connected/)).toBeVisible();
 }
 
-async function swipeCard(app, page) {
-  const { x, y, width } = await app.getButton(/^Willow/).boundingBox();
-  await page.mouse.move(x + width - 30, y + 50);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 230, y + 50, { steps: 10 });
-  await page.mouse.up();
+/** Runs in the page before the app loads, so that the first connection attempt never settles. */
+function suspendConnections() {
+  let simulator;
+  Object.defineProperty(globalThis, 'hubSimulator', {
+    get: () => simulator,
+    set(value) {
+      simulator = value;
+      simulator.transport.connect = () => new Promise(() => {});
+    },
+  });
 }
 
 test('vehicles: empty', async ({ app }) => {
@@ -37,15 +42,15 @@ test('vehicles: statuses and connection states', async ({ app, page }) => {
 });
 
 test('vehicles: connecting', async ({ app, page }) => {
+  await page.addInitScript(suspendConnections);
   await app.launchApp();
-  await setRadioState(page, { connectDelayMs: 60_000 });
   await expect(app.getButton(/^Willow.*, Connecting/)).toBeVisible();
   await app.captureScreen('vehicles-connecting');
 });
 
 test('vehicles: swipe, menu, rename and remove', async ({ app, page }) => {
   await openVehicleList(app);
-  await swipeCard(app, page);
+  await swipeHorizontally(app.getButton(/^Willow/), -160);
   await expect(app.getButton('Remove')).toBeVisible();
   await app.captureScreen('vehicles-swiped');
   await app.pressButton('Rename');
@@ -70,9 +75,9 @@ test('vehicles: code needed again', async ({ app, page }) => {
   }, CARAVAN_HUB.id);
   await setRadioState(page, { power: 'off' });
   await setRadioState(page, { power: 'on' });
-  await expect(app.getButton(/^Enter the pairing code/)).toBeVisible();
+  await expect(app.getButton(/^Re-enter the code/)).toBeVisible();
   await app.captureScreen('vehicles-code-required');
-  await app.pressButton(/^Enter the pairing code/);
+  await app.pressButton(/^Re-enter the code/);
   await expect(app.getText('Pair again')).toBeVisible();
   await app.captureScreen('vehicles-code-form');
 });
