@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '../src/createApp';
 import { createDevDependencies } from './app/createDevDependencies';
 import { seedTestLoginOnSignIn } from './app/seedTestLogin';
+import { createDevRoot } from './panel/createDevRoot';
 import { createHubSimulator, type HubSimulator } from './simulator/hubSimulator';
 
 declare global {
@@ -15,4 +16,4 @@ const dependencies = createDevDependencies(globalThis.hubSimulator);
 const { App, services } = createApp(dependencies);
 seedTestLoginOnSignIn(services, dependencies);
 
-registerRootComponent(App);
+registerRootComponent(createDevRoot(App, services, globalThis.hubSimulator));

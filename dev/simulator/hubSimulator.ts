@@ -28,6 +28,8 @@ export interface HubSimulator {
   sendFrame(hubId: string, frame: HubFrame): void;
   sendText(hubId: string, text: string): void;
   stopSensor(hubId: string, sensorId: string): void;
+  /** Returns one sensor to its healthy, drifting value. */
+  resetSensor(hubId: string, sensorId: string): void;
   stopHub(hubId: string): void;
   startHub(hubId: string): void;
   /** Starts the hub and returns its sensors to their healthy, drifting values. */
@@ -83,6 +85,14 @@ export function createHubSimulator(): HubSimulator {
     stopSensor(hubId, sensorId) {
       fixedSensorIds.get(hubId)?.add(sensorId);
       getHub(hubId).stopSensor(sensorId);
+    },
+
+    resetSensor(hubId, sensorId) {
+      const hub = getHub(hubId);
+      const healthyFrame = hub.definition.frames.find(({ s }) => s === sensorId);
+      if (!healthyFrame) throw new RangeError(`hubId ${hubId} has no sensorId ${sensorId}`);
+      fixedSensorIds.get(hubId)?.delete(sensorId);
+      hub.sendFrame(healthyFrame);
     },
 
     resetHub(hubId) {

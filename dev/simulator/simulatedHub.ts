@@ -2,14 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { parseFrame } from '../../src/domain/frame';
 import type { PairingReply } from '../../src/domain/hubProtocol';
-import { SECOND_MS } from '../../src/domain/time';
 import type { HubLinkListener } from '../../src/platform/HubTransport';
 import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import { createPairingLock } from './pairingLock';
 import type { HubDefinition, HubFrame } from './simulatedHubs';
-
-/** The payload of one notification at Bluetooth LE's smallest MTU. */
-const CHUNK_BYTES = 20;
+import { serializeFrame, splitIntoChunks } from './wireFormat';
 
 interface HubState {
   isRunning: boolean;
@@ -37,10 +34,6 @@ export interface SimulatedHub {
   start(): void;
 }
 
-function serializeFrame(frame: HubFrame): string {
-  return `${JSON.stringify({ ts: Math.floor(Date.now() / SECOND_MS), ...frame })}\n`;
-}
-
 export function createSimulatedHub(definition: HubDefinition, mode: HubMode): SimulatedHub {
   const store = createStore<HubState>(() => ({
     isRunning: true,
@@ -52,8 +45,8 @@ export function createSimulatedHub(definition: HubDefinition, mode: HubMode): Si
   const encoder = new TextEncoder();
 
   function deliverBytes(bytes: Uint8Array, listener: HubLinkListener): void {
-    for (let offset = 0; offset < bytes.length && listeners.has(listener); offset += CHUNK_BYTES) {
-      listener.onData(bytes.subarray(offset, offset + CHUNK_BYTES));
+    for (const chunk of splitIntoChunks(bytes)) {
+      if (listeners.has(listener)) listener.onData(chunk);
     }
   }
 

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../src/components/AppText';
+import { Icon, type IconName } from '../../src/components/Icon';
+import { spacing } from '../../src/theme/metrics';
+
+interface ControlRowProps {
+  icon: IconName;
+  title: string;
+  trailing?: ReactNode;
+  /** One or more controls, which are stacked. */
+  children: ReactNode;
+}
+
+/** A list row that is denser than the app's, so that a hub's sensors fit in one window. */
+export function ControlRow({ icon, title, trailing, children }: ControlRowProps): ReactNode {
+  return (
+    <View style={[styles.row, !trailing && styles.paddedEnd]}>
+      <Icon name={icon} size={18} />
+      <AppText variant="label" style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.controls}>{children}</View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.card },
+  paddedEnd: { paddingEnd: spacing.card },
+  title: { width: 96, marginStart: spacing.sm },
+  controls: { flex: 1 },
+});
