@@ -8,19 +8,31 @@ import { spacing } from '../../src/theme/metrics';
 interface ControlRowProps {
   icon: IconName;
   title: string;
+  description?: string;
   trailing?: ReactNode;
   /** One or more controls, which are stacked. */
   children: ReactNode;
 }
 
-/** A list row that is denser than the app's, so that a hub's sensors fit in one window. */
-export function ControlRow({ icon, title, trailing, children }: ControlRowProps): ReactNode {
+/** A list row that is denser than the app's, so that most sensors are visible at once. */
+export function ControlRow({
+  icon,
+  title,
+  description,
+  trailing,
+  children,
+}: ControlRowProps): ReactNode {
   return (
     <View style={[styles.row, !trailing && styles.paddedEnd]}>
       <Icon name={icon} size={18} />
-      <AppText variant="label" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.titles}>
+        <AppText variant="label">{title}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {description}
+          </AppText>
+        )}
+      </View>
       <View style={styles.controls}>{children}</View>
       {trailing}
     </View>
@@ -30,6 +42,6 @@ export function ControlRow({ icon, title, trailing, children }: ControlRowProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.card },
   paddedEnd: { paddingEnd: spacing.card },
-  title: { width: 96, marginStart: spacing.sm },
+  titles: { width: 96, marginStart: spacing.sm },
   controls: { flex: 1 },
 });

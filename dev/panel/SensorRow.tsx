@@ -33,6 +33,7 @@ export function SensorRow({ simulator, hub, healthyFrame }: SensorRowProps): Rea
     <ControlRow
       icon={SENSOR_ICONS[kind]}
       title={name}
+      description={kind === 'level' ? 'Pitch and roll' : undefined}
       trailing={
         <IconButton
           icon={frame ? 'pause' : 'play'}

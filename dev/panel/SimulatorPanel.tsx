@@ -5,6 +5,7 @@ import { spacing } from '../../src/theme/metrics';
 import type { BrowserDependencies } from '../app/createBrowserDependencies';
 import type { HubSimulator } from '../simulator/hubSimulator';
 import { CARAVAN_HUB } from '../simulator/simulatedHubs';
+import { DriftSwitch } from './DriftSwitch';
 import { HubPicker } from './HubPicker';
 import { NotificationList } from './NotificationList';
 import { NotificationPermissionPicker } from './NotificationPermissionPicker';
@@ -21,7 +22,7 @@ interface SimulatorPanelProps {
   onClose?: () => void;
 }
 
-/** The accessible name of each control starts with "Simulat", unlike any name in the app. */
+/** The accessible name of each control starts with "Simulate" or "Simulator", unlike the app's. */
 export function SimulatorPanel({
   simulator,
   browserDependencies,
@@ -38,6 +39,7 @@ export function SimulatorPanel({
         <View style={columnStyle}>
           <HubPicker hubs={simulator.hubs} selectedHub={hub} onSelect={setHub} />
           <PresetGrid simulator={simulator} hub={hub} />
+          <DriftSwitch simulator={simulator} />
           {browserDependencies && (
             <>
               <NotificationList notifier={browserDependencies.notifier} />

@@ -64,12 +64,7 @@ interface SwitchControlProps {
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchControl({
-  name,
-  isOn,
-  valueText = isOn ? 'on' : 'off',
-  onChange,
-}: SwitchControlProps): ReactNode {
+export function SwitchControl({ name, isOn, valueText, onChange }: SwitchControlProps): ReactNode {
   const palette = usePalette();
   return (
     <View style={styles.control}>
