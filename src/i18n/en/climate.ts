@@ -6,19 +6,23 @@ export const climate = {
     on: '{{name}} on',
     off: '{{name}} off',
     stale: '{{name}} {{lastSeen}}',
+    openDetail: 'See when it was on',
   },
   ineffective: {
     status: 'Off target',
     title: 'Heating/AC may not be working',
     message:
-      'It has been on for 30 minutes with little effect. Check the gas, the power and for open windows.',
+      'It has been on for 30 minutes with little effect. Check its gas or power, and that the windows are closed.',
   },
+  runTime: { title: 'Last 24 hours', total: 'On for {{hours}} h {{minutes}} min' },
   target: {
+    known: 'Target {{target}}',
+    unknown: 'No target reported',
     title: 'Target temperature',
     description: 'Not reported, so set it here',
     label: 'Target temperature, {{target}}',
     message:
-      'Enter what you set on its control panel. Hitchlight uses it to check that it is working, and does not control it.',
+      'Enter the setting on your heating or air conditioning panel. Hitchlight only uses it to check that it is working.',
     save: 'Save target',
   },
 } as const;

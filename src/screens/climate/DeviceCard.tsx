@@ -18,8 +18,8 @@ export function DeviceCard({ device }: { device: LiveSensor<'hvac'> }): ReactNod
       <ListRow
         icon={getDeviceIcon(device)}
         iconColor={TONE_COLORS[getDeviceTone(device)].graphic}
-        title={formatter.formatSensorName(device)}
-        description={describeDevice(device, formatter)}
+        title={describeDevice(device, formatter)}
+        description={formatter.t('climate.device.openDetail')}
         onPress={openDetail}
       />
       {device.value === null && <TargetRow device={device} />}

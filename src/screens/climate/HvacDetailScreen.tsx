@@ -12,7 +12,8 @@ import { getSensorTone, TONE_COLORS } from '../../theme/tones';
 import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { SensorDetailLayout } from '../sensor/SensorDetailLayout';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
-import { describeDevice, getDeviceIcon, getDeviceTone } from './hvacDevice';
+import { describeDeviceTarget, getDeviceIcon, getDeviceTone } from './hvacDevice';
+import { RunTimeCard } from './RunTimeCard';
 import { TargetRow } from './TargetRow';
 
 export function HvacDetailScreen({ vehicle, sensor }: SensorScreenProps<'hvac'>): ReactNode {
@@ -35,7 +36,7 @@ export function HvacDetailScreen({ vehicle, sensor }: SensorScreenProps<'hvac'>)
             {t(`sensors.states.${sensor.state ?? 'off'}`)}
           </AppText>
           <AppText variant="label" color="onSurfaceVariant">
-            {describeDevice(sensor, formatter)}
+            {describeDeviceTarget(sensor, formatter)}
           </AppText>
         </View>
       </Card>
@@ -44,6 +45,7 @@ export function HvacDetailScreen({ vehicle, sensor }: SensorScreenProps<'hvac'>)
           <TargetRow device={sensor} />
         </ListGroup>
       )}
+      <RunTimeCard device={sensor} />
     </SensorDetailLayout>
   );
 }

@@ -8,16 +8,14 @@ import { getSensorTone, TONE_COLORS } from '../../theme/tones';
 import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { SensorTile } from '../sensor/SensorTile';
 import { TileCaption } from '../sensor/TileCaption';
-import { describeDevice, getDeviceIcon, getDeviceTone } from './hvacDevice';
+import { describeDeviceTarget, getDeviceIcon, getDeviceTone } from './hvacDevice';
 
 /** A heater or air conditioner in a vehicle that has no interior sensor to show it with. */
 export function HvacTile({ sensor }: { sensor: LiveSensor<'hvac'> }): ReactNode {
   const formatter = useFormatter();
   const tone = getSensorTone(sensor);
   const stateLabel = formatter.t(`sensors.states.${sensor.state ?? 'off'}`);
-  const caption = sensor.isStale
-    ? formatter.formatLastSeen(sensor.lastSeen)
-    : describeDevice(sensor, formatter);
+  const caption = describeDeviceTarget(sensor, formatter);
 
   return (
     <SensorTile sensor={sensor} spokenParts={[stateLabel.toLowerCase(), caption]}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DialogContent } from '../../components/AppDialog';
 import { NumberStepper } from '../../components/form/NumberStepper';
@@ -8,6 +9,7 @@ import type { LiveSensor } from '../../domain/sensor';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useNumberForm } from '../../hooks/useNumberForm';
 import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme/metrics';
 
 interface TargetDialogProps {
   device: LiveSensor<'hvac'>;
@@ -34,7 +36,17 @@ export function TargetDialog({ device, onClose }: TargetDialogProps): ReactNode 
       actions={[{ label: t('climate.target.save'), isPending: save.isPending, onPress: save.run }]}
       onDismiss={onClose}
     >
-      <NumberStepper label={t('climate.target.title')} control={form.getControl('targetCelsius')} />
+      <View style={styles.stepper}>
+        <NumberStepper
+          label={t('climate.target.title')}
+          control={form.getControl('targetCelsius')}
+        />
+      </View>
     </DialogContent>
   );
 }
+
+const styles = StyleSheet.create({
+  // At 320 dp the stepper needs more width than the dialog's padding leaves.
+  stepper: { marginHorizontal: -spacing.sm, marginTop: spacing.xs },
+});

@@ -13,6 +13,21 @@ export function getDeviceTone({ state, isStale }: LiveSensor<'hvac'>): Tone {
   return state === 'on' && !isStale ? 'normal' : 'neutral';
 }
 
+/** The default target is an assumption, so it is never presented as the device's setting. */
+function formatKnownTarget(device: LiveSensor<'hvac'>, formatter: Formatter): string | null {
+  if (device.value === null && !device.hasSavedThresholds) return null;
+  return formatter.formatLimit(device.value ?? device.thresholds.targetCelsius, 'temperature');
+}
+
+/** "Target 22 °C", or when a stale device was last seen. */
+export function describeDeviceTarget(device: LiveSensor<'hvac'>, formatter: Formatter): string {
+  if (device.isStale) return formatter.formatLastSeen(device.lastSeen);
+  const target = formatKnownTarget(device, formatter);
+  return target === null
+    ? formatter.t('climate.target.unknown')
+    : formatter.t('climate.target.known', { target });
+}
+
 /** "Heating to 22 °C", "Heater off" or "Heater last seen 09:12" */
 export function describeDevice(device: LiveSensor<'hvac'>, formatter: Formatter): string {
   const { t } = formatter;
@@ -20,13 +35,9 @@ export function describeDevice(device: LiveSensor<'hvac'>, formatter: Formatter)
   if (device.isStale)
     return t('climate.device.stale', { name, lastSeen: formatter.formatLastSeen(device.lastSeen) });
   if (device.state !== 'on') return t('climate.device.off', { name });
-  // The default target is an assumption, so it is not presented as the device's setting.
-  if (device.value === null && !device.hasSavedThresholds) return t('climate.device.on', { name });
 
-  const target = formatter.formatLimit(
-    device.value ?? device.thresholds.targetCelsius,
-    'temperature',
-  );
+  const target = formatKnownTarget(device, formatter);
+  if (target === null) return t('climate.device.on', { name });
   if (device.position === 'heater') return t('climate.device.heating', { target });
   if (device.position === 'ac') return t('climate.device.cooling', { target });
   return t('climate.device.onWithTarget', { name, target });
