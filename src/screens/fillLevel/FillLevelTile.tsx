@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FillBar } from '../../components/gauges/FillBar';
@@ -9,6 +9,7 @@ import { ValueText } from '../../components/ValueText';
 import type { LiveSensor } from '../../domain/sensor';
 import { useFormatter } from '../../hooks/useStores';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
+import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { describeTileStatus } from '../sensor/numericSensorText';
 import { SensorTile } from '../sensor/SensorTile';
 import { TileCaption } from '../sensor/TileCaption';
@@ -16,9 +17,11 @@ import type { FillLevelKind } from './FillLevelKind';
 
 /** "100" is set smaller, so that it fits beside the bar in the narrowest cell. */
 const MAX_FULL_SIZE_LENGTH = 2;
+const MIN_READING_WIDTH = 60;
 
 export function FillLevelTile({ sensor }: { sensor: LiveSensor<FillLevelKind> }): ReactNode {
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const tone = getSensorTone(sensor);
   const numberText = formatter.formatReadingNumber(sensor);
   const statusLabel = describeTileStatus(sensor, formatter);
@@ -29,7 +32,12 @@ export function FillLevelTile({ sensor }: { sensor: LiveSensor<FillLevelKind> })
       spokenParts={[formatter.formatSpokenReading(sensor), statusLabel.toLowerCase()]}
     >
       <View style={styles.gauge}>
-        <View style={styles.reading}>
+        <View
+          style={[
+            styles.reading,
+            { minWidth: MIN_READING_WIDTH * Math.min(fontScale, LIMITED_FONT_SCALE) },
+          ]}
+        >
           <IconDisc icon={SENSOR_ICONS[sensor.kind]} color={TONE_COLORS[tone].graphic} />
           <ValueText
             variant={numberText.length > MAX_FULL_SIZE_LENGTH ? 'mediumValue' : 'tileValue'}
@@ -51,6 +59,7 @@ export function FillLevelTile({ sensor }: { sensor: LiveSensor<FillLevelKind> })
 }
 
 const styles = StyleSheet.create({
-  gauge: { flexDirection: 'row', justifyContent: 'space-between' },
-  reading: { justifyContent: 'space-between', minHeight: 70 },
+  gauge: { flexDirection: 'row' },
+  // In a wider cell the bar takes a share of the extra width, and grows into a tank.
+  reading: { flexGrow: 1, justifyContent: 'space-between', minHeight: 70 },
 });

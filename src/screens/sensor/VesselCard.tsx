@@ -16,7 +16,7 @@ import { getGaugeScale } from './getGaugeScale';
 import { describeStatus, type NumericKind } from './numericSensorText';
 
 /** The text wraps below the drawing once it has less than this width, times the font scale. */
-const MIN_TEXT_WIDTH = 128;
+const MIN_TEXT_WIDTH = 140;
 
 /** A longer number is set smaller, so that it fits beside the drawing on a small phone. */
 const MAX_FULL_SIZE_LENGTH = 3;
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: 20,
   },
-  gauge: { width: '46%', maxWidth: VESSEL_WIDTH },
+  gauge: { flexGrow: 2, flexBasis: 108, maxWidth: VESSEL_WIDTH },
   text: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.sm },
 });
