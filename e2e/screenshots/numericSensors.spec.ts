@@ -54,6 +54,8 @@ const SENSORS = [
   },
 ] as const;
 
+const waitForChart = (app) => expect(app.getText(/^Highest$/).last()).toBeVisible();
+
 for (const { prefix, tile, kind, states } of SENSORS) {
   test(`${prefix}: detail and limits`, async ({ app }) => {
     await app.launchApp();
@@ -62,6 +64,7 @@ for (const { prefix, tile, kind, states } of SENSORS) {
     for (const [name, label, value, value2] of states) {
       await app.sendFrame(createValueFrame(kind, value, value2));
       await expect(app.getText(label).last()).toBeVisible();
+      await waitForChart(app);
       await app.captureScreen(`${prefix}-detail-${name}`);
     }
     await app.pressButton('Edit limits');
@@ -78,6 +81,7 @@ test('fresh-water: invalid limits and a stale reading', async ({ app, page }) =>
   await app.stopHub();
   await page.clock.fastForward('11:00');
   await expect(app.getButton('Remove sensor')).toBeVisible();
+  await waitForChart(app);
   await app.captureScreen('fresh-water-detail-stale');
   await app.pressButton('Edit limits');
   await app.fillField('Amber below', '120');
@@ -102,15 +106,17 @@ test('hvac: an ineffective heater and its target', async ({ app, page }) => {
   await app.openVehicle();
   await app.sendFrame(createValueFrame('interiorTemp', 14));
   await app.sendFrame(createHvacFrame('heater', 'on'));
-  for (let stepIndex = 0; stepIndex < 16; stepIndex += 1) await page.clock.fastForward('02:00');
+  for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) await page.clock.fastForward('08:00');
   await expect(app.getText('Heating/AC may not be working')).toBeVisible();
   await app.captureScreen('interior-tile-ineffective');
   await app.pressButton(/^Interior,/);
+  await waitForChart(app);
   await app.captureScreen('interior-detail-ineffective');
   await app.pressButton(/^Target temperature/);
   await app.captureScreen('hvac-target', { maxExtraHeight: 0 });
   await app.pressButton('Save target');
-  await app.pressButton('Heater');
+  await app.pressButton('Heating to 21 °C');
+  await expect(app.getText(/^On for/)).toBeVisible();
   await app.captureScreen('hvac-detail');
 });
 
@@ -140,6 +146,7 @@ test('numeric sensors: the longest values on a small phone', async ({ app }) => 
   await app.sendFrame(createHvacFrame('ac', 'on'));
   await app.captureScreen('numeric-tiles-small');
   await app.pressButton(/^Fresh water,/);
+  await waitForChart(app);
   await app.captureScreen('fresh-water-detail-small');
   await app.pressButton('Back');
   await app.pressButton(/^Battery,/);
@@ -148,10 +155,12 @@ test('numeric sensors: the longest values on a small phone', async ({ app }) => 
   await app.fillField('Lowest voltage', '11.85');
   await app.captureScreen('battery-limits-small');
   await app.pressButton('Save limits');
+  await waitForChart(app);
   await app.captureScreen('battery-detail-small');
   await app.pressButton('Back');
   await app.pressButton(/^Interior,/);
   await expect(app.getText('Air conditioning on').last()).toBeVisible();
+  await waitForChart(app);
   await app.captureScreen('interior-detail-small');
   await app.pressButton(/^Target temperature/);
   await app.captureScreen('hvac-target-small', { maxExtraHeight: 0 });
