@@ -63,8 +63,8 @@ export function SensorDetailLayout({
     />
   );
 
-  // In a group it follows `children`, so that selecting a sensor moves nothing under the finger.
-  const staleNotice = isConnected && sensor.isStale && (
+  // The notice asks the owner to inspect the sensor, which is unsafe after a reported leak.
+  const staleNotice = isConnected && sensor.isStale && sensor.state !== 'leak' && (
     <NoticeCard
       tone="neutral"
       title={t('detail.stale.title')}
@@ -77,6 +77,7 @@ export function SensorDetailLayout({
       <ConnectionNotice vehicle={vehicle} />
       {!isInGroup && staleNotice}
       {children}
+      {/* Above a group, the notice would move the sensor that was just selected. */}
       {isInGroup && staleNotice}
       <ListGroup title={isInGroup ? formatter.formatSensorName(sensor) : undefined}>
         {hasEditor && (
