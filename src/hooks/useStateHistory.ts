@@ -17,13 +17,12 @@ export function useStateHistory(
   const { history, sensors } = useServices();
   const loadIntervals = useCallback(
     async (span: TimeSpan) => {
-      const intervalsById = new Map<string, StateInterval[]>();
-      for (const sensor of liveSensors) {
+      const entries = liveSensors.map(async (sensor) => {
         const latestReading = sensors.getLatestReading(sensor);
         const storedIntervals = await history.listStateIntervals(sensor, span);
-        intervalsById.set(sensor.id, appendLatestState(storedIntervals, span, latestReading));
-      }
-      return intervalsById;
+        return [sensor.id, appendLatestState(storedIntervals, span, latestReading)] as const;
+      });
+      return new Map(await Promise.all(entries));
     },
     [history, sensors, liveSensors],
   );

@@ -1,7 +1,10 @@
 export const gasLeak = {
   conditions: {
     ok: { label: 'No leak', message: 'The sensor detects no gas.' },
-    leak: { label: 'Leak detected', message: 'The sensor detects gas. Act now.' },
+    leak: {
+      label: 'Leak detected',
+      message: 'There is gas in the vehicle. Follow the steps below.',
+    },
     unknown: {
       label: 'Unknown',
       message: 'Without a recent reading, this phone cannot warn you of a leak.',

@@ -3,9 +3,9 @@ export const overview = {
   guardNotArmed: 'Guard mode is not armed',
   checkLimits: {
     title: 'Check your limits',
-    message: 'Alerts use the defaults until you save your own.',
-    drawbar: 'The default is {{max}}. Many cars allow only 75 kg.',
-    tyre: 'The default target is {{target}}. Yours may differ.',
+    message: 'The defaults may not suit your vehicle.',
+    drawbar: 'Set to {{max}}. Many cars allow only 75 kg.',
+    tyre: 'Set to {{target}}. Check your handbook.',
   },
   waiting: {
     title: 'Waiting for first readings',

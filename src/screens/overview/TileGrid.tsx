@@ -15,7 +15,7 @@ interface TileSectionLayout {
 }
 
 const SECTIONS: TileSectionLayout[] = [
-  { kinds: ['gasLeak', 'opening'], minTileWidth: 136 },
+  { kinds: ['gasLeak', 'opening'], minTileWidth: 148 },
   { kinds: ['drawbar'] },
   { kinds: ['freshTank', 'wasteTank', 'gasLevel'], minTileWidth: 104 },
   { kinds: ['battery', 'interiorTemp', 'hvac'], minTileWidth: 136 },

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingVertical: spacing.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
   },
-  selected: { borderWidth: 2, paddingVertical: spacing.sm - 1, paddingHorizontal: 1 },
+  selected: { borderWidth: 2, paddingVertical: spacing.sm - 1, paddingHorizontal: 2 },
 });

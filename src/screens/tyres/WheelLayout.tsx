@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   axles: { justifyContent: 'center', gap: spacing.gap },
   vehicle: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   axle: { flexDirection: 'row', gap: spacing.gutter },
-  wheel: { flex: 1, justifyContent: 'center' },
+  wheel: { flex: 1 },
   otherWheels: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   otherWheel: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -78,6 +78,16 @@ describe('detail', () => {
     expect(screen.getByText('Get everyone out')).toBeOnTheScreen();
   });
 
+  it('does not send the owner to inspect a sensor that last reported a leak', async () => {
+    const { hub, sendFrame } = await renderDetail();
+    await sendFrame(createGasLeakFrame('leak'));
+
+    await makeSensorsStale(hub, 'gasLeak');
+
+    expect(screen.getByText(/^The last reading was a leak/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Check its battery/)).toBeNull();
+  });
+
   it('draws a leak at once, even when it cannot be stored', async () => {
     const { phone, sendFrame } = await renderDetail();
     await setDatabaseReadOnly(phone, true);

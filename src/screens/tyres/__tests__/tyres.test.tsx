@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createTyreFrame } from '../../../../dev/harness/frames';
 import { MOTORHOME_HUB } from '../../../../dev/simulator/simulatedHubs';
@@ -10,6 +11,7 @@ import {
   pressElement,
   renderOverview,
 } from '../../../__tests__/renderApp';
+import { VehicleTopView } from '../../../components/illustrations/VehicleTopView';
 import { darkPalette } from '../../../theme/palettes';
 
 const getTile = () => screen.getByRole('button', { name: /^Tyres,/ });
@@ -83,6 +85,34 @@ describe('tile', () => {
     for (const sensorId of sensorIds) await act(() => setThresholds(sensorId, {}));
 
     expect(getTileText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('top view', () => {
+  const initialWindow = Dimensions.get('window');
+  const setFontScale = (fontScale) =>
+    act(() => Dimensions.set({ window: { ...initialWindow, fontScale } }));
+  afterEach(() => {
+    setFontScale(initialWindow.fontScale);
+  });
+
+  it('colours only the reported wheels, each by its status', async () => {
+    const { sendFrame } = await renderOverview({ hubMode: 'scripted', type: 'motorhome' });
+    setFontScale(1);
+
+    await sendFrame(createTyreFrame('FL', 4.5));
+    await sendFrame(createTyreFrame('RR', 3.9));
+
+    const { FL, FR, RL, RR } = getTile().findByType(VehicleTopView.type).props;
+    expect([FL, FR, RL, RR]).toEqual(['secondary', undefined, undefined, 'warning']);
+  });
+
+  it('gives its width to the readings at twice the text size', async () => {
+    await renderMotorhome();
+
+    setFontScale(2);
+
+    expect(getTile().findAllByType(VehicleTopView.type)).toHaveLength(0);
   });
 });
 

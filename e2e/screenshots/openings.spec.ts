@@ -1,0 +1,31 @@
+import { createOpeningFrame } from '../../dev/harness/frames';
+import { expect, test } from '../support/fixtures';
+import { makeSensorsStale } from '../support/sensorSetup';
+
+test('openings: open, guarded and stale', async ({ app, page }) => {
+  await page.clock.install();
+  await app.launchApp();
+  await app.openVehicle();
+  await app.sendFrame(createOpeningFrame('open', 'window-front'));
+  await app.pressButton(/^Doors & windows,/);
+  await expect(app.getText(/^Open since/)).toBeVisible();
+  await app.captureScreen('openings-detail');
+  await page.getByRole('switch', { name: 'Guard mode' }).click();
+  await page.getByRole('radio', { name: '7 d' }).click();
+  await expect(app.getText('Already open: Front window')).toBeVisible();
+  await app.captureScreen('openings-detail-guarded');
+  await app.sendFrame(createOpeningFrame('closed', 'window-front'));
+  await makeSensorsStale(page, ['window-front']);
+  await page.getByRole('radio', { name: '1 h' }).click();
+  await expect(app.getText(/^(Mon|Thu)$/)).toHaveCount(0);
+  await expect(app.getButton('Remove sensor')).toBeVisible();
+  await app.captureScreen('openings-detail-stale');
+});
+
+test('openings: small phone', async ({ app }) => {
+  await app.launchSmallPhone();
+  await app.openVehicle('Blue Van');
+  await app.pressButton(/^Doors & windows,/);
+  await expect(app.getText(/^Closed since/)).toHaveCount(3);
+  await app.captureScreen('openings-detail-small');
+});
