@@ -14,7 +14,7 @@ export const alerts = {
   },
   historyFailed: {
     title: 'Could not load older alerts',
-    message: 'Alarms still work. Tap to try again.',
+    message: 'Tap to try again.',
   },
   notificationsOff: {
     title: 'Notifications are off',
