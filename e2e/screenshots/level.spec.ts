@@ -62,7 +62,7 @@ test('level: no roll yet', async ({ app, page }) => {
   await page.evaluate((id) => globalThis.hubSimulator.stopSensor(id, 'level'), CARAVAN_HUB.id);
   await page.clock.fastForward('11:00');
   await app.sendFrame({ s: 'level-2', k: 'level', v: 0.2 });
-  await captureState(app, 'no-roll', 'Level from front to rear');
+  await captureState(app, 'no-roll', 'Front and rear are level');
 });
 
 test('level: no source', async ({ app, page }) => {

@@ -28,7 +28,7 @@ export const level = {
     motorhome: 'Apply the handbrake and chock the wheels.',
   },
   noRoll: {
-    title: 'Level from front to rear',
+    title: 'Front and rear are level',
     message: 'The sensor has not sent a side-to-side reading yet.',
   },
   tooSteep: {
@@ -39,7 +39,7 @@ export const level = {
     wheel: {
       left: 'Raise the left wheel',
       right: 'Raise the right wheel',
-      level: 'Level from side to side',
+      level: 'Left and right are level',
       unknown: 'No side-to-side reading yet',
     },
     rampAndSecure: 'Ramp it, then chock, brake and unhitch',

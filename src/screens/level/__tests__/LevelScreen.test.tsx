@@ -7,7 +7,7 @@ import { getBubbleColor, getPitchTile, getRollTile, renderLevel } from './render
 
 const getStepLabels = () =>
   screen
-    .getAllByLabelText(/^(Raise|Lower|Keep|Level from)/)
+    .getAllByLabelText(/^(Raise|Lower|Keep|Left and right)/)
     .map(({ props }) => props['aria-label']);
 
 describe('bubble and angles', () => {
@@ -71,7 +71,7 @@ describe('advice', () => {
     await sendLevel(-2, 0);
 
     expect(getStepLabels()).toEqual([
-      'Level from side to side, Now chock, apply the handbrake and unhitch',
+      'Left and right are level, Now chock, apply the handbrake and unhitch',
       'Lower the front, 14 centimetres, Wind the jockey wheel',
     ]);
   });
