@@ -1,4 +1,5 @@
 export const auth = {
+  title: 'Sign in',
   tagline: 'Your caravan or motorhome, at a glance.',
   features: { load: 'Load it right', level: 'Park it level', guard: 'Keep it safe' },
   privacy: 'Your readings are never sent to our server.',

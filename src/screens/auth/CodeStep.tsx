@@ -8,21 +8,18 @@ import { CodeField } from '../../components/form/CodeField';
 import { FieldError } from '../../components/form/FieldError';
 import { IconDisc } from '../../components/IconDisc';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { CODE_LENGTH } from '../../domain/credentials';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/metrics';
-import { CodeStepHeader } from './CodeStepHeader';
 import { FailureNotice } from './FailureNotice';
 import { ResendCodeButton } from './ResendCodeButton';
+import type { SignInStepProps } from './SignInStepProps';
 import { useSignInErrors } from './useSignInErrors';
 
-interface CodeStepProps {
-  email: string;
-  onChangeEmail: () => void;
-}
-
-export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
+export function CodeStep({ route, navigation }: SignInStepProps<'Code'>): ReactNode {
+  const { email } = route.params;
   const { t } = useTranslation();
   const { signIn } = useServices();
   const [code, setCode] = useState('');
@@ -54,8 +51,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
 
   return (
     <Screen
-      hasIconPattern
-      header={<CodeStepHeader onBack={onChangeEmail} />}
+      header={<ScreenHeader title={t('auth.title')} />}
       footer={
         <AppButton
           label={t('auth.code.submit')}
@@ -103,7 +99,11 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
           onSent={handleCodeResent}
           onFailure={errors.showFailure}
         />
-        <AppButton variant="link" label={t('auth.code.changeEmail')} onPress={onChangeEmail} />
+        <AppButton
+          variant="link"
+          label={t('auth.code.changeEmail')}
+          onPress={() => navigation.popTo('Email')}
+        />
       </View>
     </Screen>
   );

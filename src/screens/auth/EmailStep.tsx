@@ -16,21 +16,17 @@ import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { EmailField } from './EmailField';
 import { FailureNotice } from './FailureNotice';
 import { SignInHero } from './SignInHero';
+import type { SignInStepProps } from './SignInStepProps';
 import { useSignInErrors } from './useSignInErrors';
 
 const SESSION_EXPIRED: RequestFailure = { result: 'sessionExpired' };
 
-interface EmailStepProps {
-  initialEmail: string;
-  onCodeSent: (email: string) => void;
-}
-
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
+export function EmailStep({ navigation }: SignInStepProps<'Email'>): ReactNode {
   const { t } = useTranslation();
   const { signIn, stores } = useServices();
   const hasSessionExpired = useStore(stores.session, (state) => state.hasSessionExpired);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const [emailText, setEmailText] = useState(initialEmail);
+  const [emailText, setEmailText] = useState('');
   const errors = useSignInErrors();
   const failure = errors.requestFailure ?? (hasSessionExpired ? SESSION_EXPIRED : undefined);
 
@@ -40,7 +36,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
 
     errors.clearErrors();
     const outcome = await signIn.requestCode(email);
-    if (outcome.result === 'success') onCodeSent(email);
+    if (outcome.result === 'success') navigation.navigate('Code', { email });
     else errors.showFailure(outcome);
   });
 
