@@ -23,8 +23,16 @@ export const account = {
     },
     confirm: 'Delete everything',
     confirmLocal: 'Delete from this phone only',
-    deleted: 'Your account and your data on this phone have been deleted.',
-    deletedLocally: 'Deleted from this phone only. Your account was not deleted.',
+    completed: {
+      all: {
+        title: 'Everything is deleted',
+        message: 'Your account and your data on this phone have been deleted.',
+      },
+      local: {
+        title: 'Deleted from this phone only',
+        message: 'To delete your account too, sign in and choose “Delete my data” again.',
+      },
+    },
     localFailure: 'Your data on this phone could not be deleted. Please try again.',
     failedTitle: 'Your data was not deleted',
     failedMessage: 'Our server did not confirm the deletion. {{reason}}',

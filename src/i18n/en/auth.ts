@@ -1,6 +1,6 @@
 export const auth = {
   title: 'Sign in',
-  tagline: 'Your caravan or motorhome, at a glance.',
+  tagline: 'Your caravan or motorhome, at\u00A0a\u00A0glance.',
   features: { load: 'Load it right', level: 'Park it level', guard: 'Keep it safe' },
   privacy: 'Your readings are never sent to our server.',
   email: {
@@ -31,7 +31,7 @@ export const auth = {
     sessionExpired: 'Alarms have stopped',
   },
   failures: {
-    offline: 'Check your Wi-Fi or mobile data and try again.',
+    offline: 'Check your Wi-Fi or mobile data, then try\u00A0again.',
     serverError: 'Our server is having trouble. Try again in a moment.',
     rateLimited: 'There have been too many attempts. Try again in {{delay}}.',
     passkeyFailed: 'Try again. You can always sign in with a code by e-mail.',

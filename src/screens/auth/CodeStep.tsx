@@ -13,8 +13,8 @@ import { CODE_LENGTH } from '../../domain/credentials';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/metrics';
-import { FailureNotice } from './FailureNotice';
 import { ResendCodeButton } from './ResendCodeButton';
+import { FailureNotice } from './SignInNotices';
 import type { SignInStepProps } from './SignInStepProps';
 import { useSignInErrors } from './useSignInErrors';
 

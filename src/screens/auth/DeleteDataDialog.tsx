@@ -9,7 +9,6 @@ import { ListRow } from '../../components/ListRow';
 import type { Session } from '../../domain/session';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
-import { useSnackbar } from '../../hooks/useSnackbar';
 import { describeFailure } from './describeFailure';
 import { useLocalDeletionButton } from './useLocalDeletionButton';
 
@@ -21,7 +20,6 @@ interface DeleteDataDialogProps {
 export function DeleteDataDialog({ user, onDismiss }: DeleteDataDialogProps): ReactNode {
   const { t } = useTranslation();
   const { deletion } = useServices();
-  const showSnackbar = useSnackbar();
   const localDeletionButton = useLocalDeletionButton(user.id);
   const [failure, setFailure] = useState<ApiFailure | null>(null);
 
@@ -29,8 +27,7 @@ export function DeleteDataDialog({ user, onDismiss }: DeleteDataDialogProps): Re
     'deletion.deleteAllData',
     async () => {
       const outcome = await deletion.deleteAllData(user.id);
-      if (outcome.result === 'success') showSnackbar({ text: t('account.deletion.deleted') });
-      else setFailure(outcome);
+      if (outcome.result !== 'success') setFailure(outcome);
     },
     t('account.deletion.localFailure'),
   );
@@ -41,8 +38,9 @@ export function DeleteDataDialog({ user, onDismiss }: DeleteDataDialogProps): Re
         title={t('account.deletion.failedTitle')}
         message={t('account.deletion.failedMessage', { reason: describeFailure(t, failure) })}
         actions={[
-          { variant: 'secondary', label: t('common.tryAgain'), isPending, onPress: run },
           localDeletionButton,
+          // It takes the confirm button's position, so that a double tap only repeats the request.
+          { variant: 'danger', label: t('common.tryAgain'), isPending, onPress: run },
         ]}
         onDismiss={onDismiss}
       >

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppDialog } from '../../components/AppDialog';
+import { AppText } from '../../components/AppText';
 import { useServices } from '../../hooks/useServices';
 import { useLocalDeletionButton } from './useLocalDeletionButton';
 
@@ -20,6 +21,8 @@ export function DeletionRejectedDialog({ userId }: { userId: string }): ReactNod
       actions={[localDeletionButton]}
       dismissLabel={t('account.deletion.signInAgain')}
       onDismiss={deletion.dismissRejection}
-    />
+    >
+      <AppText color="onSurfaceVariant">{t('account.deletion.localHint')}</AppText>
+    </AppDialog>
   );
 }

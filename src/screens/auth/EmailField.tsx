@@ -52,7 +52,7 @@ export function EmailField({ text, error, onChangeText, onSubmit }: EmailFieldPr
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  input: { paddingLeft: spacing.gutter + ICON_SIZE + spacing.gap },
+  input: { marginLeft: ICON_SIZE + spacing.gap },
   icon: {
     position: 'absolute',
     top: 0,

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import type { RequestFailure } from '../../api/ApiOutcome';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/layout/Screen';
@@ -14,21 +13,19 @@ import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/metrics';
 import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { EmailField } from './EmailField';
-import { FailureNotice } from './FailureNotice';
 import { SignInHero } from './SignInHero';
+import { DeletionNotice, FailureNotice } from './SignInNotices';
 import type { SignInStepProps } from './SignInStepProps';
 import { useSignInErrors } from './useSignInErrors';
 
-const SESSION_EXPIRED: RequestFailure = { result: 'sessionExpired' };
-
 export function EmailStep({ navigation }: SignInStepProps<'Email'>): ReactNode {
   const { t } = useTranslation();
-  const { signIn, stores } = useServices();
+  const { signIn, deletion, stores } = useServices();
   const hasSessionExpired = useStore(stores.session, (state) => state.hasSessionExpired);
+  const { completedScope } = useStore(deletion.store);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [emailText, setEmailText] = useState('');
   const errors = useSignInErrors();
-  const failure = errors.requestFailure ?? (hasSessionExpired ? SESSION_EXPIRED : undefined);
 
   const codeRequest = useAsyncAction('signIn.requestCode', async () => {
     const email = emailSchema.safeParse(emailText).data;
@@ -51,6 +48,13 @@ export function EmailStep({ navigation }: SignInStepProps<'Email'>): ReactNode {
     errors.clearErrors();
   }
 
+  function renderNotice(): ReactNode {
+    if (errors.requestFailure) return <FailureNotice failure={errors.requestFailure} />;
+    if (completedScope) return <DeletionNotice scope={completedScope} />;
+    return hasSessionExpired ? <FailureNotice failure={{ result: 'sessionExpired' }} /> : null;
+  }
+
+  const notice = renderNotice();
   const form = (
     <View style={styles.form}>
       <EmailField
@@ -90,8 +94,8 @@ export function EmailStep({ navigation }: SignInStepProps<'Email'>): ReactNode {
 
   return (
     <Screen hasIconPattern footer={form}>
-      <SignInHero hasNotice={failure !== undefined} />
-      {failure && <FailureNotice failure={failure} />}
+      <SignInHero hasNotice={notice !== null} />
+      {notice}
     </Screen>
   );
 }

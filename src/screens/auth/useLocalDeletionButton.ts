@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
-import { useSnackbar } from '../../hooks/useSnackbar';
 
 interface LocalDeletionButton {
-  variant: 'danger';
+  variant: 'secondary';
   label: string;
   isPending: boolean;
   onPress: () => void;
@@ -15,16 +14,15 @@ interface LocalDeletionButton {
 export function useLocalDeletionButton(userId: string): LocalDeletionButton {
   const { t } = useTranslation();
   const { deletion } = useServices();
-  const showSnackbar = useSnackbar();
-
   const { run, isPending } = useAsyncAction(
     'deletion.deleteLocalData',
-    async () => {
-      await deletion.deleteLocalData(userId);
-      showSnackbar({ text: t('account.deletion.deletedLocally') });
-    },
+    () => deletion.deleteLocalData(userId),
     t('account.deletion.localFailure'),
   );
-
-  return { variant: 'danger', label: t('account.deletion.confirmLocal'), isPending, onPress: run };
+  return {
+    variant: 'secondary',
+    label: t('account.deletion.confirmLocal'),
+    isPending,
+    onPress: run,
+  };
 }

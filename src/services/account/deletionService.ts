@@ -7,10 +7,16 @@ import type { SettingsService } from '../settingsService';
 import type { VehicleService } from '../vehicleService';
 import type { AccountService } from './accountService';
 
+export type DeletionScope = 'all' | 'local';
+
+/** What Sign-in says about the last deletion. It is cleared when the session changes. */
 interface DeletionState {
+  completedScope: DeletionScope | null;
   /** The user whose deletion got a 401, which signed them out with their data still stored. */
   rejectedUserId: string | null;
 }
+
+const INITIAL_STATE: DeletionState = { completedScope: null, rejectedUserId: null };
 
 /** Both deletions reject, and leave the user signed in, when the database cannot be written. */
 export interface DeletionService {
@@ -29,30 +35,28 @@ export function createDeletionService(
   vehicles: VehicleService,
   settings: SettingsService,
 ): DeletionService {
-  const { repositories, crashReporter, runDetached } = context;
-  const store = createStore<DeletionState>(() => ({ rejectedUserId: null }));
+  const { stores, repositories, crashReporter, runDetached } = context;
+  const store = createStore(() => INITIAL_STATE);
   // A deleted account's token gets a 401, so a retry after a database failure skips the server.
   let deletedUserId: string | undefined;
 
-  function dismissRejection(): void {
-    store.setState({ rejectedUserId: null });
-  }
+  stores.session.subscribe(() => store.setState(INITIAL_STATE));
 
-  async function deleteLocalData(userId: string): Promise<void> {
+  async function completeDeletion(userId: string, completedScope: DeletionScope): Promise<void> {
     for (const { id } of await repositories.vehicles.listVehicles(userId)) {
       await vehicles.removeVehicle(id);
     }
     settings.resetSettings();
     account.signOut();
-    dismissRejection();
+    store.setState({ completedScope, rejectedUserId: null });
     runDetached('database.compact', repositories.compactDatabase);
     runDetached('crashReporter.clear', crashReporter.clearStoredData);
   }
 
   return {
     store,
-    deleteLocalData,
-    dismissRejection,
+    deleteLocalData: (userId) => completeDeletion(userId, 'local'),
+    dismissRejection: () => store.setState({ rejectedUserId: null }),
 
     async deleteAllData(userId) {
       if (userId !== deletedUserId) {
@@ -61,7 +65,7 @@ export function createDeletionService(
         if (outcome.result !== 'success') return outcome;
         deletedUserId = userId;
       }
-      await deleteLocalData(userId);
+      await completeDeletion(userId, 'all');
       return { result: 'success' };
     },
   };

@@ -119,6 +119,15 @@ it('deletes the local data alone without deleting the account', async () => {
   expect(api.getRequests('DELETE /me')).toEqual([]);
 });
 
+it('does not announce a deletion to the next user', async () => {
+  const { deleteAllData, deletion, phone } = await setUpDeletion();
+  await deleteAllData();
+
+  await phone.signIn('co-traveller');
+
+  expect(deletion.store.getState().completedScope).toBeNull();
+});
+
 describe('after a 401', () => {
   async function setUpRejectedDeletion() {
     const account = await setUpDeletion();
