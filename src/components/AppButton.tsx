@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from 'react-native-paper';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { BUTTON_HEIGHT, radii, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { BUTTON_HEIGHT, radii, spacing, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import type { ColorName } from '../theme/palettes';
 import { LIMITED_FONT_SCALE } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
@@ -52,6 +52,7 @@ export function AppButton({
       onPress={() => onPress()}
       style={[styles.button, variant === 'secondary' && styles.outlined]}
       contentStyle={fill ? styles.filledContent : styles.textContent}
+      labelStyle={fill && !icon && !isPending && styles.wideLabel}
     >
       {label}
     </Button>
@@ -62,5 +63,7 @@ const useStyles = createThemedStyles((palette) => ({
   button: { borderRadius: radii.button },
   outlined: { borderWidth: 1, borderColor: palette.outline },
   filledContent: { minHeight: BUTTON_HEIGHT },
+  // Paper's wider margins make room for an icon, and truncate a long label on a small phone.
+  wideLabel: { marginHorizontal: spacing.gap },
   textContent: { minHeight: TOUCH_TARGET_SIZE },
 }));
