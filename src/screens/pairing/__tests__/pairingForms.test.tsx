@@ -17,6 +17,12 @@ async function submitWrongCodes(attemptCount) {
   for (let index = 0; index < attemptCount; index += 1) await pressButton('Pair');
 }
 
+/** Moves the clock by `durationMs` but runs only the last second's timers, as after a suspension. */
+async function skipTime(durationMs) {
+  jest.setSystemTime(Date.now() + durationMs - 1000);
+  await advanceClock(1000);
+}
+
 describe('a correct code', () => {
   it('adds a connected card to the vehicle list', async () => {
     await renderFormStep();
@@ -63,7 +69,7 @@ describe('a wrong code', () => {
     await renderFormStep();
     await submitWrongCodes(3);
 
-    await advanceClock(299_000);
+    await skipTime(299_000);
 
     expect(screen.getByText('Pairing is locked for 0:01')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pair' })).toBeDisabled();
@@ -72,7 +78,7 @@ describe('a wrong code', () => {
   it('can be followed by the correct one once the lock has ended', async () => {
     await renderFormStep();
     await submitWrongCodes(3);
-    await advanceClock(300_000);
+    await skipTime(300_000);
 
     await submitForm();
 
