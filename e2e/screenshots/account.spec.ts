@@ -1,0 +1,134 @@
+import { test } from '../support/accountFixtures';
+import { expect } from '../support/fixtures';
+
+const EMAIL = 'owner@example.com';
+const LONG_EMAIL = 'the.wandering.holiday.home@touring-club.example.com';
+
+const REQUEST_FAILURES = [
+  ['rate-limited', /in 45 minutes/, 429, 'rate_limited'],
+  ['server-error', /in a moment/, 503, 'service_unavailable'],
+  ['undeliverable', /cannot send mail/, 400, 'undeliverable_email'],
+];
+
+const RETRY_HEADERS = { 'Retry-After': '2700', 'Access-Control-Expose-Headers': 'Retry-After' };
+
+async function captureState(app, name, expectedText) {
+  await expect(app.getText(expectedText).first()).toBeVisible();
+  await app.captureScreen(name, { maxExtraHeight: 0 });
+}
+
+async function openAccountSection(app) {
+  await app.pressButton('Settings');
+  await app.getButton('Delete my data').scrollIntoViewIfNeeded();
+}
+
+test('sign-in: e-mail', async ({ app, page }) => {
+  await app.launchApp({ email: null });
+  await captureState(app, 'sign-in-email', 'Send me a code');
+  await app.fillField('E-mail address', 'owner@example');
+  await app.pressButton('Send me a code');
+  await captureState(app, 'sign-in-invalid-email', 'Enter an address like');
+
+  await app.fillField('E-mail address', EMAIL);
+  await page.route('**/auth/code', (route) => route.abort());
+  await app.pressButton('Send me a code');
+  await captureState(app, 'sign-in-offline', 'Sign-in needs a connection');
+  for (const [name, expectedText, status, code] of REQUEST_FAILURES) {
+    await page.route('**/auth/code', (route) =>
+      route.fulfill({ status, json: { code }, headers: RETRY_HEADERS }),
+    );
+    await app.pressButton('Send me a code');
+    await captureState(app, `sign-in-${name}`, expectedText);
+  }
+  await page.route('**/auth/code', () => {});
+  await app.pressButton('Send me a code');
+  await captureState(app, 'sign-in-sending', 'Sending your code');
+});
+
+test('sign-in: code', async ({ app, account, page }) => {
+  await page.clock.install();
+  await app.launchApp({ email: null });
+  const { code } = await account.requestCode(EMAIL);
+  await app.fillField('Sign-in code', '482');
+  await captureState(app, 'sign-in-code', 'Send a new code in');
+  await page.clock.fastForward('00:30');
+  await app.pressButton('Send a new code');
+  await captureState(app, 'sign-in-code-resent', 'We sent a new code');
+  await page.clock.fastForward('00:30');
+  await app.fillField('Sign-in code', code);
+  await captureState(app, 'sign-in-code-wrong', 'wrong or has expired');
+  await page.route('**/auth/verify', (route) => route.abort());
+  await app.fillField('Sign-in code', '482913');
+  await captureState(app, 'sign-in-code-offline', 'Sign-in needs a connection');
+});
+
+test('sign-in: passkey failed', async ({ app, page }) => {
+  await app.launchApp({ email: null });
+  await page.evaluate(() => {
+    globalThis.browserDependencies.authBrowser.authorize = async () => ({
+      code: 'unissued-code',
+      codeVerifier: 'v'.repeat(43),
+      redirectUri: 'hitchlight://passkey',
+    });
+  });
+  await app.pressButton('Sign in with a passkey');
+  await captureState(app, 'sign-in-passkey-failed', 'Passkey sign-in failed');
+});
+
+test('account: sign-out and deletion', async ({ app, page }) => {
+  await app.launchApp({ email: EMAIL });
+  await openAccountSection(app);
+  await captureState(app, 'account-section', EMAIL);
+  await app.pressButton('Sign out');
+  await captureState(app, 'account-sign-out', 'Sign out?');
+  await app.pressButton('Cancel');
+
+  await app.pressButton('Delete my data');
+  await captureState(app, 'account-delete', 'Delete your data?');
+  await page.route('**/me', (route) => route.abort(), { times: 1 });
+  await app.pressButton('Delete everything');
+  await captureState(app, 'account-delete-failed', 'did not confirm');
+  // The server never issued the stored token, so it answers 401.
+  await app.pressButton('Try again');
+  await captureState(app, 'account-delete-rejected', 'refused the request');
+  await app.pressButton('Sign in again');
+  await captureState(app, 'sign-in-expired', 'Alarms have stopped');
+});
+
+test('account: small phone', async ({ app, account, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launchApp({ email: null });
+  await captureState(app, 'small-sign-in-email', 'Send me a code');
+  await page.route('**/auth/code', (route) => route.abort(), { times: 1 });
+  await app.fillField('E-mail address', LONG_EMAIL);
+  await app.pressButton('Send me a code');
+  await captureState(app, 'small-sign-in-offline', 'Sign-in needs a connection');
+  const { code } = await account.requestCode(LONG_EMAIL);
+  await captureState(app, 'small-sign-in-code', LONG_EMAIL);
+
+  await app.fillField('Sign-in code', code);
+  await openAccountSection(app);
+  await captureState(app, 'small-account-section', LONG_EMAIL);
+  await app.pressButton('Delete my data');
+  await captureState(app, 'small-account-delete', 'Delete your data?');
+  await page.route('**/me', (route) => route.abort(), { times: 1 });
+  await app.pressButton('Delete everything');
+  await captureState(app, 'small-account-delete-failed', 'did not confirm');
+});
+
+test('account: deleted', async ({ app, account, email, page }) => {
+  await app.launchApp({ email: null });
+  await account.signIn(email);
+  await openAccountSection(app);
+  await app.pressButton('Delete my data');
+  await page.route('**/me', (route) => route.abort(), { times: 1 });
+  await app.pressButton('Delete everything');
+  await app.pressButton('Delete from this phone only');
+  await captureState(app, 'account-deleted-locally', 'Deleted from this phone only');
+
+  await account.signIn(email);
+  await openAccountSection(app);
+  await app.pressButton('Delete my data');
+  await app.pressButton('Delete everything');
+  await captureState(app, 'account-deleted', 'Everything is deleted');
+});
