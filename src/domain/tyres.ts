@@ -13,7 +13,7 @@ export type Axle = keyof typeof AXLES;
 const AXLE_NAMES: Axle[] = ['front', 'single', 'rear'];
 
 /** Returns undefined for a position such as a spare wheel's. */
-export function findAxle(tyre: Sensor): Axle | undefined {
+function findAxle(tyre: Sensor): Axle | undefined {
   return AXLE_NAMES.find((axle) => AXLES[axle].some((position) => position === tyre.position));
 }
 

@@ -29,6 +29,11 @@ export const WheelReading = memo(function WheelReading({
   const tone = getSensorTone(tyre);
   const position = formatter.formatPosition(tyre);
   const zone = describeZone(tyre, formatter).toLowerCase();
+  // A centred reading sits in a narrow button.
+  const positionWithZone =
+    alignment === 'center'
+      ? `${position}\n${zone}`
+      : formatter.t('common.pair', { first: position, second: zone });
   const captionProps = {
     variant: 'caption',
     color: TONE_COLORS[tone].caption,
@@ -44,9 +49,7 @@ export const WheelReading = memo(function WheelReading({
         unit={formatter.formatUnit('pressure')}
       />
       <AppText {...captionProps}>
-        {tyre.isStale || tyre.status === 'normal'
-          ? position
-          : formatter.t('common.pair', { first: position, second: zone })}
+        {tyre.isStale || tyre.status === 'normal' ? position : positionWithZone}
       </AppText>
       {hasLastSeen && (
         <AppText {...captionProps}>{formatter.formatLastSeen(tyre.lastSeen)}</AppText>
