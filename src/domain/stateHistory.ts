@@ -1,6 +1,13 @@
 import { MAX_READING_INTERVAL_MS, type StateInterval, type TimeSpan } from './history';
 import { getLastSeen, type Reading, type SensorState } from './reading';
 
+/** Returns the parts of `intervals` from `startAt` on. */
+export function clipIntervals(intervals: StateInterval[], startAt: number): StateInterval[] {
+  return intervals
+    .filter(({ endAt }) => endAt >= startAt)
+    .map((interval) => ({ ...interval, startAt: Math.max(interval.startAt, startAt) }));
+}
+
 /**
  * Adds the live `reading`, which may not be stored, to `intervals`. A recent reading's state lasts
  * to the end of `span`.

@@ -1,8 +1,13 @@
 import { useCallback } from 'react';
 
-import type { HistoryPeriod, StateInterval, TimeSpan } from '../domain/history';
+import {
+  MAX_READING_INTERVAL_MS,
+  type HistoryPeriod,
+  type StateInterval,
+  type TimeSpan,
+} from '../domain/history';
 import type { LiveSensor } from '../domain/sensor';
-import { appendLatestState } from '../domain/stateHistory';
+import { appendLatestState, clipIntervals } from '../domain/stateHistory';
 import { useHistoryQuery, type HistoryResult } from './useHistoryQuery';
 import { useServices } from './useServices';
 
@@ -17,10 +22,13 @@ export function useStateHistory(
   const { history, sensors } = useServices();
   const loadIntervals = useCallback(
     async (span: TimeSpan) => {
+      // The last reading before the span gives the state at its start.
+      const querySpan = { ...span, startAt: span.startAt - MAX_READING_INTERVAL_MS };
       const entries = liveSensors.map(async (sensor) => {
         const latestReading = sensors.getLatestReading(sensor);
-        const storedIntervals = await history.listStateIntervals(sensor, span);
-        return [sensor.id, appendLatestState(storedIntervals, span, latestReading)] as const;
+        const storedIntervals = await history.listStateIntervals(sensor, querySpan);
+        const intervals = clipIntervals(storedIntervals, span.startAt);
+        return [sensor.id, appendLatestState(intervals, span, latestReading)] as const;
       });
       return new Map(await Promise.all(entries));
     },

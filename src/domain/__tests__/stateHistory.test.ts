@@ -1,4 +1,9 @@
-import { appendLatestState, hasObservedStart, listEpisodeStartTimes } from '../stateHistory';
+import {
+  appendLatestState,
+  clipIntervals,
+  hasObservedStart,
+  listEpisodeStartTimes,
+} from '../stateHistory';
 import { MINUTE_MS } from '../time';
 
 const SPAN = { startAt: 0, endAt: 60 * MINUTE_MS };
@@ -9,6 +14,14 @@ const createInterval = (state, startMinute, endMinute) => ({
   endAt: endMinute * MINUTE_MS,
 });
 const createReading = (state, minute) => ({ state, recordedAt: minute * MINUTE_MS });
+
+describe('clipIntervals', () => {
+  it('removes the time before startAt', () => {
+    const stored = [createInterval('open', -3, -1), createInterval('closed', -1, 20)];
+
+    expect(clipIntervals(stored, 0)).toEqual([createInterval('closed', 0, 20)]);
+  });
+});
 
 describe('appendLatestState', () => {
   it('extends an unchanged recent state to the end of the span', () => {
