@@ -94,24 +94,25 @@ test('gas-level: a second bottle with no history', async ({ app }) => {
   await app.launchApp();
   await app.openVehicle();
   await app.sendFrame({ s: 'gasLevel-2', k: 'gasLevel', v: 100 });
+  await app.sendFrame(createValueFrame('wasteTank', 100));
+  await app.sendFrame(createValueFrame('battery', 48, 11.6));
   await app.captureScreen('gas-level-tiles-two-bottles');
   await app.pressButton(/^Gas \(2\),/);
   await expect(app.getText(/^No history yet/)).toBeVisible();
   await app.captureScreen('gas-level-detail-no-history');
 });
 
-test('hvac: an ineffective heater and its target', async ({ app, page }) => {
-  await page.clock.install();
+test('hvac: an ineffective heater and its target', async ({ app }) => {
   await app.launchApp();
   await app.openVehicle();
+  // In the sample history the heater has been on for more than 30 minutes.
   await app.sendFrame(createValueFrame('interiorTemp', 14));
-  await app.sendFrame(createHvacFrame('heater', 'on'));
-  for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) await page.clock.fastForward('08:00');
   await expect(app.getText('Heating/AC may not be working')).toBeVisible();
   await app.captureScreen('interior-tile-ineffective');
   await app.pressButton(/^Interior,/);
   await waitForChart(app);
   await app.captureScreen('interior-detail-ineffective');
+  await app.sendFrame(createHvacFrame('heater', 'on'));
   await app.pressButton(/^Target temperature/);
   await app.captureScreen('hvac-target', { maxExtraHeight: 0 });
   await app.pressButton('Save target');

@@ -1,43 +1,40 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FillBar } from '../../components/gauges/FillBar';
 import { IconDisc } from '../../components/IconDisc';
 import { SENSOR_ICONS } from '../../components/sensorIcons';
+import { TileHeader } from '../../components/TileHeader';
 import { ValueText } from '../../components/ValueText';
 import type { LiveSensor } from '../../domain/sensor';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useFormatter } from '../../hooks/useStores';
+import { spacing } from '../../theme/metrics';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
-import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { describeTileStatus } from '../sensor/numericSensorText';
 import { SensorTile } from '../sensor/SensorTile';
 import { TileCaption } from '../sensor/TileCaption';
 import type { FillLevelKind } from './FillLevelKind';
 
+/** Only a tile that is alone in its row is this wide on a phone. */
+const MIN_WIDE_LAYOUT_WIDTH = 240;
+
 /** "100" is set smaller, so that it fits beside the bar in the narrowest cell. */
 const MAX_FULL_SIZE_LENGTH = 2;
-const MIN_READING_WIDTH = 60;
 
-export function FillLevelTile({ sensor }: { sensor: LiveSensor<FillLevelKind> }): ReactNode {
+interface FillLevelTileProps {
+  sensor: LiveSensor<FillLevelKind>;
+}
+
+function NarrowLayout({ sensor }: FillLevelTileProps): ReactNode {
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
   const tone = getSensorTone(sensor);
   const numberText = formatter.formatReadingNumber(sensor);
-  const statusLabel = describeTileStatus(sensor, formatter);
-
   return (
-    <SensorTile
-      sensor={sensor}
-      spokenParts={[formatter.formatSpokenReading(sensor), statusLabel.toLowerCase()]}
-    >
-      <View style={styles.gauge}>
-        <View
-          style={[
-            styles.reading,
-            { minWidth: MIN_READING_WIDTH * Math.min(fontScale, LIMITED_FONT_SCALE) },
-          ]}
-        >
+    <>
+      <View style={styles.narrowGauge}>
+        <View style={styles.narrowReading}>
           <IconDisc icon={SENSOR_ICONS[sensor.kind]} color={TONE_COLORS[tone].graphic} />
           <ValueText
             variant={numberText.length > MAX_FULL_SIZE_LENGTH ? 'mediumValue' : 'tileValue'}
@@ -48,18 +45,68 @@ export function FillLevelTile({ sensor }: { sensor: LiveSensor<FillLevelKind> })
         </View>
         <FillBar orientation="vertical" percent={sensor.value ?? 0} tone={tone} />
       </View>
-      <View>
-        <AppText variant="label" color="onSurfaceVariant">
-          {formatter.formatSensorName(sensor)}
-        </AppText>
-        <TileCaption text={statusLabel} tone={tone} />
+      <AppText variant="label" color="onSurfaceVariant">
+        {formatter.formatSensorName(sensor)}
+      </AppText>
+      <TileCaption text={describeTileStatus(sensor, formatter)} tone={tone} />
+    </>
+  );
+}
+
+function WideLayout({ sensor }: FillLevelTileProps): ReactNode {
+  const formatter = useFormatter();
+  const tone = getSensorTone(sensor);
+  return (
+    <>
+      <TileHeader
+        icon={SENSOR_ICONS[sensor.kind]}
+        title={formatter.formatSensorName(sensor)}
+        tone={tone}
+        statusLabel={describeTileStatus(sensor, formatter)}
+      />
+      <View style={styles.wideGauge}>
+        <ValueText
+          variant="tileValue"
+          tone={tone}
+          number={formatter.formatReadingNumber(sensor)}
+          unit={formatter.formatUnit('percent')}
+        />
+        <View style={styles.wideBar}>
+          <FillBar orientation="horizontal" percent={sensor.value ?? 0} tone={tone} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function FillLevelTile({ sensor }: FillLevelTileProps): ReactNode {
+  const formatter = useFormatter();
+  const [width, handleLayout] = useLayoutWidth();
+  const spokenParts = [
+    formatter.formatSpokenReading(sensor),
+    describeTileStatus(sensor, formatter).toLowerCase(),
+  ];
+  return (
+    <SensorTile sensor={sensor} spokenParts={spokenParts}>
+      <View onLayout={handleLayout}>
+        {width >= MIN_WIDE_LAYOUT_WIDTH ? (
+          <WideLayout sensor={sensor} />
+        ) : (
+          <NarrowLayout sensor={sensor} />
+        )}
       </View>
     </SensorTile>
   );
 }
 
 const styles = StyleSheet.create({
-  gauge: { flexDirection: 'row' },
-  // In a wider cell the bar takes a share of the extra width, and grows into a tank.
-  reading: { flexGrow: 1, justifyContent: 'space-between', minHeight: 70 },
+  narrowGauge: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.xs },
+  narrowReading: { justifyContent: 'space-between', minHeight: 70 },
+  wideGauge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    marginTop: spacing.xs,
+  },
+  wideBar: { flex: 1 },
 });

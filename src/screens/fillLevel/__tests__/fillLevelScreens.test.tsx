@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   renderOverview,
+  reportLayoutWidth,
 } from '../../../__tests__/renderApp';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { darkPalette } from '../../../theme/palettes';
@@ -38,6 +39,15 @@ describe('tile', () => {
     await renderFrames(createValueFrame(kind, percent));
 
     expect(getTile(expectedName)).toHaveStyle({ backgroundColor: darkPalette[expectedColor] });
+  });
+
+  it.each([80, 330])('shows the name, value and status at a width of %d', async (width) => {
+    await renderFrames(createValueFrame('freshTank', 8));
+
+    reportLayoutWidth(width);
+
+    for (const text of ['Fresh water', '8 %', 'Refill now'])
+      expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it('greys a stale reading and says when it was last seen', async () => {
