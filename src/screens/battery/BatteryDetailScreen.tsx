@@ -7,11 +7,11 @@ import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../hooks/useStores';
 import { getSensorTone } from '../../theme/tones';
 import { describeThresholds } from '../sensor/numericSensorText';
+import { selectField } from '../sensor/selectField';
 import { SensorDetailLayout } from '../sensor/SensorDetailLayout';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
 import { VesselCard } from '../sensor/VesselCard';
 import { BatteryLimitNotice } from './BatteryLimitNotice';
-import { selectField } from './selectField';
 
 const BATTERY_SHAPE: VesselShape = {
   fittingsPath: 'M42 18V7a4 4 0 0 1 4-4h28a4 4 0 0 1 4 4v11z',

@@ -11,9 +11,9 @@ import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
 import { describeTileStatus } from '../sensor/numericSensorText';
+import { selectField } from '../sensor/selectField';
 import { SensorTile } from '../sensor/SensorTile';
 import { TileCaption } from '../sensor/TileCaption';
-import { selectField } from './selectField';
 
 export function BatteryTile({ sensor }: { sensor: LiveSensor<'battery'> }): ReactNode {
   const formatter = useFormatter();

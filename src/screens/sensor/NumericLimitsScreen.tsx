@@ -12,6 +12,7 @@ import { getGaugeScale } from './getGaugeScale';
 import { LimitsEditorLayout } from './LimitsEditorLayout';
 import { LimitsPreviewCard } from './LimitsPreviewCard';
 import { describeStatus, describeThresholds, type NumericKind } from './numericSensorText';
+import { selectField } from './selectField';
 import type { SensorScreenProps } from './SensorScreenProps';
 import { useLimitsEditor } from './useLimitsEditor';
 
@@ -57,7 +58,7 @@ export function NumericLimitsScreen<Kind extends NumericKind>({
           value={sensor.value ?? 0}
           limits={previewSensor.limits}
           scale={getGaugeScale(sensor.kind)}
-          tone={getSensorTone(previewSensor)}
+          tone={getSensorTone(selectField(previewSensor, 'value'))}
         />
       </LimitsPreviewCard>
       {thresholdNames.map((name) => {
