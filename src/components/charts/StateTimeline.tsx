@@ -14,7 +14,7 @@ import { calculateTimelineBar } from './timelineGeometry';
 
 const SWATCH_SIZE = 12;
 
-export type TimelineKind = 'opening' | 'gasLeak' | 'hvac';
+type TimelineKind = 'opening' | 'gasLeak' | 'hvac';
 
 /** In drawing order, so that the resting state never covers a short episode. */
 const STATE_LAYERS: Record<TimelineKind, { state: SensorState; color: ColorName }[]> = {
