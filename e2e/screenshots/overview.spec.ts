@@ -98,3 +98,13 @@ test('overview: small phone', async ({ app }) => {
   await expect(app.getText('46.4 psi')).toBeVisible();
   await app.captureScreen('overview-small');
 });
+
+test('overview: 360 dp', async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 780 });
+  await app.launchApp();
+  await app.openVehicle();
+  await app.sendFrame(createValueFrame('freshTank', 100));
+  await app.sendFrame(createValueFrame('wasteTank', 88));
+  await expect(app.getText('Almost full')).toBeVisible();
+  await app.captureScreen('overview-360');
+});

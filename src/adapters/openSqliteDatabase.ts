@@ -10,6 +10,7 @@ export async function openSqliteDatabase(): Promise<Database> {
     PRAGMA busy_timeout = 5000;
     PRAGMA journal_mode = WAL;
     PRAGMA secure_delete = ON;
+    PRAGMA temp_store = MEMORY;
   `);
 
   return {

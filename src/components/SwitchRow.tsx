@@ -39,7 +39,13 @@ export function SwitchRow({
       trailing={
         <View aria-hidden style={styles.control}>
           {isLocked && <Icon name="lock" size={16} />}
-          <Switch value={isOn} color={palette[onColor]} style={isLocked && styles.locked} />
+          <Switch
+            value={isOn}
+            color={palette.switchThumb}
+            thumbColor={palette.switchThumb}
+            trackColor={{ true: palette[onColor], false: palette.outline }}
+            style={isLocked && styles.locked}
+          />
         </View>
       }
     />

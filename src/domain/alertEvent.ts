@@ -33,3 +33,12 @@ export interface AlertEvent {
   value2: number | null;
   thresholds: ThresholdsByKind[SensorKind];
 }
+
+/** `vehicleEvents` has the most recently created event first. */
+export function findLatestEvent(
+  vehicleEvents: AlertEvent[],
+  sensorId: string,
+  type: AlertType,
+): AlertEvent | undefined {
+  return vehicleEvents.find((event) => event.sensorId === sensorId && event.type === type);
+}

@@ -16,7 +16,7 @@ import {
 } from '../domain/units';
 
 /** A numeric reading with the limits that its rounding must not cross. */
-export type NumericReading = Pick<LiveSensor, 'kind' | 'limits' | ValueField>;
+type NumericReading = Pick<LiveSensor, 'kind' | 'limits' | ValueField>;
 
 /** Takes values in base units, and formats them in the owner's units and the phone's locale. */
 export interface NumberFormatter {

@@ -7,19 +7,20 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon';
-import { useUnacknowledgedAlertCount, useVehicle } from '../hooks/useStores';
+import { useVehicle } from '../hooks/useStores';
 import type { RootScreenProps, VehicleTabParamList } from '../routes';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { LevelScreen } from '../screens/level/LevelScreen';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { fontFamilies, textStyles } from '../theme/typography';
+import { textStyles } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
+import { AlertsTabButton } from './AlertsTabButton';
+import { TabButton } from './TabButton';
 
 const Tab = createBottomTabNavigator<VehicleTabParamList>();
 
 const TAB_BAR_HEIGHT = 62;
-const MAX_BADGE_COUNT = 99;
 
 function createTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -36,20 +37,14 @@ export function VehicleTabs({ route }: RootScreenProps<'VehicleTabs'>): ReactNod
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const vehicle = useVehicle(route.params.vehicleId);
-  const alertCount = useUnacknowledgedAlertCount(route.params.vehicleId);
   if (!vehicle) return null;
-
-  const alertBadgeOptions: BottomTabNavigationOptions = {
-    tabBarBadge: alertCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : alertCount,
-    tabBarBadgeStyle: { color: palette.onAlarm, fontFamily: fontFamilies.bold, fontSize: 11 },
-    tabBarAccessibilityLabel: t('common.tabs.alertsWithCount', { count: alertCount }),
-  };
 
   return (
     <Tab.Navigator
       backBehavior="none"
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarInactiveTintColor: palette.onSurfaceVariant,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: textStyles.captionStrong,
@@ -70,7 +65,7 @@ export function VehicleTabs({ route }: RootScreenProps<'VehicleTabs'>): ReactNod
         name="Alerts"
         options={{
           ...createTabOptions(t('common.tabs.alerts'), 'bell'),
-          ...(alertCount > 0 && alertBadgeOptions),
+          tabBarButton: (props) => <AlertsTabButton {...props} vehicleId={vehicle.id} />,
         }}
       >
         {() => <AlertsScreen vehicle={vehicle} />}

@@ -6,7 +6,7 @@ import { getPairingCodeKey } from './pairingCodeKey';
 import { removePairingCode } from './removePairingCode';
 import type { ServiceContext } from './serviceContext';
 
-export type NewVehicle = Pick<Vehicle, 'hubId' | 'nickname' | 'type'>;
+type NewVehicle = Pick<Vehicle, 'hubId' | 'nickname' | 'type'>;
 
 /** `linkLost` covers every transport error and a cancelled attempt. It uses up no attempt. */
 export type PairingOutcome =

@@ -18,6 +18,7 @@ export const darkPalette = {
   criticalSurface: '#38121B',
   alarm: '#C81E1E',
   onAlarm: '#FFFFFF',
+  switchThumb: '#FFFFFF',
   backdrop: '#03060DB8',
 };
 
@@ -43,6 +44,7 @@ export const lightPalette: Palette = {
   criticalSurface: '#FFECEC',
   alarm: '#C81E1E',
   onAlarm: '#FFFFFF',
+  switchThumb: '#FFFFFF',
   backdrop: '#0D152773',
 };
 

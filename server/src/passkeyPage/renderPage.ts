@@ -53,7 +53,7 @@ function renderDocument(content: string, scripts = ''): string {
     <span class="wordmark">Hitch<span>light</span></span>
   </header>
   <main>${content}</main>
-  <footer>Your readings stay on this phone.</footer>
+  <footer>Your readings are never sent to our server.</footer>
 </body>
 </html>`;
 }

@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((palette) => ({
     right: 0,
     bottom: 0,
     justifyContent: 'center',
-    paddingLeft: 2,
+    paddingLeft: spacing.xs,
     paddingRight: spacing.gap,
     pointerEvents: 'none',
   },

@@ -19,6 +19,7 @@ export const common = {
     alerts: 'Alerts',
     settings: 'Settings',
     alertsWithCount: 'Alerts, {{count}} new',
+    badgeOverflow: '{{max}}+',
   },
   gasLeakBanner: 'Gas leak in {{nickname}}',
   storageError: {

@@ -16,7 +16,9 @@ export function getDeviceTone({ state, isStale }: LiveSensor<'hvac'>): Tone {
 /** The default target is an assumption, so it is never presented as the device's setting. */
 function formatKnownTarget(device: LiveSensor<'hvac'>, formatter: Formatter): string | null {
   if (device.value === null && !device.hasSavedThresholds) return null;
-  return formatter.formatLimit(device.value ?? device.thresholds.targetCelsius, 'temperature');
+  const targetCelsius = device.value ?? device.thresholds.targetCelsius;
+  // The no-break space keeps the unit with its number on a narrow tile.
+  return formatter.formatLimit(targetCelsius, 'temperature').replace(' ', '\u00A0');
 }
 
 /** "Target 22 °C", or when a stale device was last seen. */

@@ -45,7 +45,7 @@ function NarrowLayout({ sensor }: FillLevelTileProps): ReactNode {
         </View>
         <FillBar orientation="vertical" percent={sensor.value ?? 0} tone={tone} />
       </View>
-      <AppText variant="label" color="onSurfaceVariant">
+      <AppText variant="label" color="onSurfaceVariant" style={styles.narrowName}>
         {formatter.formatSensorName(sensor)}
       </AppText>
       <TileCaption text={describeTileStatus(sensor, formatter)} tone={tone} />
@@ -102,6 +102,8 @@ export function FillLevelTile({ sensor }: FillLevelTileProps): ReactNode {
 const styles = StyleSheet.create({
   narrowGauge: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.xs },
   narrowReading: { justifyContent: 'space-between', minHeight: 70 },
+  // "Waste water" extends into the padding when three tiles share a 360 dp screen.
+  narrowName: { marginRight: -spacing.sm },
   wideGauge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { Screen } from '../../components/layout/Screen';
@@ -23,12 +23,7 @@ function describeConnection({ connection, lastSeen }: LiveVehicle, formatter: Fo
   return lastSeen === 'recent' ? t('time.lastSeen', { time: age }) : age;
 }
 
-/** Memoized, because the tab navigator renders again whenever its alert badge changes. */
-export const OverviewScreen = memo(function OverviewScreen({
-  vehicle,
-}: {
-  vehicle: LiveVehicle;
-}): ReactNode {
+export function OverviewScreen({ vehicle }: { vehicle: LiveVehicle }): ReactNode {
   const formatter = useFormatter();
   const hasTiles = useSensorSelection(vehicle.id, (sensors) =>
     sensors.some(({ kind }) => kind !== 'level'),
@@ -50,4 +45,4 @@ export const OverviewScreen = memo(function OverviewScreen({
       {hasTiles ? <TileGrid vehicle={vehicle} /> : <EmptyOverview vehicle={vehicle} />}
     </Screen>
   );
-});
+}

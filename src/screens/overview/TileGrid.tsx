@@ -17,7 +17,7 @@ interface TileSectionLayout {
 const SECTIONS: TileSectionLayout[] = [
   { kinds: ['gasLeak', 'opening'], minTileWidth: 148 },
   { kinds: ['drawbar'] },
-  { kinds: ['freshTank', 'wasteTank', 'gasLevel'], minTileWidth: 104 },
+  { kinds: ['freshTank', 'wasteTank', 'gasLevel'], minTileWidth: 101 },
   { kinds: ['battery', 'interiorTemp', 'hvac'], minTileWidth: 136 },
   { kinds: ['tyre'] },
 ];

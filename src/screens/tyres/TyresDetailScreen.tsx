@@ -46,7 +46,7 @@ export function TyresDetailScreen({ vehicle, sensor }: SensorScreenProps<'tyre'>
           onPress={openLimits}
         />
       )}
-      <HistoryCard sensor={sensor} />
+      <HistoryCard key={sensor.id} sensor={sensor} />
     </SensorDetailLayout>
   );
 }

@@ -1,4 +1,4 @@
-import type { AlertEvent, AlertType } from '../../domain/alertEvent';
+import { findLatestEvent, type AlertEvent, type AlertType } from '../../domain/alertEvent';
 import { evaluateAlert, evaluateCondition, isAlertEnabled } from '../../domain/alertRules';
 import type { Sensor, SensorRecord } from '../../domain/sensor';
 import { SENSOR_RULES } from '../../domain/sensorRules';
@@ -23,12 +23,6 @@ export function createAlertDispatcher(context: ServiceContext): AlertDispatcher 
 
   function isEnabled(sensor: Sensor, type: AlertType): boolean {
     return isAlertEnabled(type, sensor, stores.settings.getState().alertToggles);
-  }
-
-  function findLatestEvent(sensor: Sensor, type: AlertType): AlertEvent | undefined {
-    return stores.alerts
-      .getList(sensor.vehicleId)
-      .find((event) => event.sensorId === sensor.id && event.type === type);
   }
 
   function setAlertedSeverity(
@@ -58,10 +52,11 @@ export function createAlertDispatcher(context: ServiceContext): AlertDispatcher 
     now: number,
   ): void {
     const { sensor, reading } = record;
-    const alertedEvent = record.alertedSeverities[type] && findLatestEvent(sensor, type);
+    const events = stores.alerts.getList(vehicle.id);
+    const alertedEvent = record.alertedSeverities[type] && findLatestEvent(events, sensor.id, type);
     const condition = evaluateCondition(type, record, vehicle.guardMode, alertedEvent);
     const { severity } = condition;
-    const latestEvent = severity && findLatestEvent(sensor, type);
+    const latestEvent = severity && findLatestEvent(events, sensor.id, type);
     const { action, alertedSeverity } = evaluateAlert({
       type,
       condition,

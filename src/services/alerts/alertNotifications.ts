@@ -1,4 +1,4 @@
-import type { AlertEvent } from '../../domain/alertEvent';
+import { findLatestEvent, type AlertEvent } from '../../domain/alertEvent';
 import { isSilentRepeat } from '../../domain/alertRules';
 import type { Vehicle } from '../../domain/vehicle';
 import { describeAlert } from '../../i18n/describeAlert';
@@ -37,6 +37,14 @@ export function notifyAlert(
       alert: { alertId, vehicleId, sensorId },
     });
   });
+}
+
+/** Withdraws the notification of `event`, unless that of a newer event has replaced it. */
+export function dismissAlert(context: ServiceContext, event: AlertEvent): void {
+  const vehicleEvents = context.stores.alerts.getList(event.vehicleId);
+  if (findLatestEvent(vehicleEvents, event.sensorId, event.type)?.id === event.id) {
+    dismissNotification(context, getAlertNotificationId(event));
+  }
 }
 
 export function notifyGuardLinkLost(

@@ -2,6 +2,7 @@ import type { AlertEvent } from '../../domain/alertEvent';
 import type { AlertReference } from '../../platform/Notifier';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { ServiceContext } from '../serviceContext';
+import { dismissAlert } from './alertNotifications';
 import { saveAlertEvent } from './saveAlertEvent';
 
 export interface AlertService {
@@ -17,7 +18,9 @@ export function createAlertService(context: ServiceContext): AlertService {
   const { stores, repositories, notifier } = context;
 
   function acknowledgeEvent(event: AlertEvent): void {
-    if (!event.acknowledged) saveAlertEvent(context, { ...event, acknowledged: true });
+    if (event.acknowledged) return;
+    saveAlertEvent(context, { ...event, acknowledged: true });
+    dismissAlert(context, event);
   }
 
   function acknowledgeAlert(vehicleId: string, alertId: string): void {

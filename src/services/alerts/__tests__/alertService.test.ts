@@ -1,6 +1,7 @@
-import { createConnectedVehicle } from '../../../../dev/harness/connectedVehicle';
+import { advanceClock, createConnectedVehicle } from '../../../../dev/harness/connectedVehicle';
 import { createDrawbarFrame, createGasLeakFrame } from '../../../../dev/harness/frames';
 import { setDatabaseReadOnly } from '../../../../dev/harness/phoneDatabase';
+import { MINUTE_MS } from '../../../domain/time';
 
 it('acknowledges only the given event, and stores that', async () => {
   const { hub, phone, vehicleId, restartApp, getAlerts } = await createConnectedVehicle();
@@ -79,4 +80,26 @@ it('keeps the triggering value and thresholds in the event', async () => {
   await restartApp();
 
   expect(getAlerts()).toMatchObject([{ value: 108, thresholds: { maxKg: 100 } }]);
+});
+
+it('withdraws the notification of an acknowledged event', async () => {
+  const { hub, phone, acknowledgeAlerts, getNotifications } = await createConnectedVehicle();
+  hub.sendFrame(createDrawbarFrame(108));
+
+  acknowledgeAlerts();
+
+  expect(phone.dependencies.notifier.store.getState().dismissedIds).toEqual([
+    getNotifications()[0].id,
+  ]);
+});
+
+it('keeps the notification of a newer event when an older one is acknowledged', async () => {
+  const { hub, phone, vehicleId, getAlerts } = await createConnectedVehicle();
+  hub.sendFrame(createGasLeakFrame('leak'));
+  await advanceClock(15 * MINUTE_MS);
+  hub.sendFrame(createGasLeakFrame('leak'));
+
+  phone.services.alerts.acknowledgeAlert(vehicleId, getAlerts()[0].id);
+
+  expect(phone.dependencies.notifier.store.getState().dismissedIds).toEqual([]);
 });
