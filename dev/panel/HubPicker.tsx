@@ -23,5 +23,5 @@ export function HubPicker({ hubs, selectedHub, onSelect }: HubPickerProps): Reac
     };
   });
 
-  return <OptionGrid title="Hub" optionRole="radio" columnCount={3} options={options} />;
+  return <OptionGrid heading="Hub" optionRole="radio" columnCount={3} options={options} />;
 }

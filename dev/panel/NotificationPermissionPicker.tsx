@@ -28,7 +28,7 @@ export function NotificationPermissionPicker({
 
   return (
     <OptionGrid
-      title="Notification permission"
+      heading="Notification permission"
       optionRole="radio"
       labelPrefix="Simulate notifications"
       columnCount={3}

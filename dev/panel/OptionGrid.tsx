@@ -18,7 +18,7 @@ export interface Option {
 }
 
 interface OptionGridProps {
-  title: string;
+  heading: string;
   optionRole: 'radio' | 'switch';
   /** Precedes each option's title in its accessible name. */
   labelPrefix?: string;
@@ -27,7 +27,7 @@ interface OptionGridProps {
 }
 
 export function OptionGrid({
-  title,
+  heading,
   optionRole,
   labelPrefix = 'Simulate',
   columnCount,
@@ -39,7 +39,7 @@ export function OptionGrid({
 
   return (
     <View>
-      <SectionTitle title={title} />
+      <SectionTitle title={heading} />
       <View style={styles.grid}>
         {options.map(({ title, description, icon, isChecked, onChange }) => (
           <Card
@@ -52,14 +52,18 @@ export function OptionGrid({
           >
             {icon && <Icon name={icon} size={20} color={isChecked ? 'primary' : undefined} />}
             <View style={styles.text}>
-              <AppText variant="labelStrong">{title}</AppText>
+              <View style={styles.titleRow}>
+                <AppText variant="labelStrong" style={styles.text}>
+                  {title}
+                </AppText>
+                {isChecked && !icon && <Icon name="check" size={16} color="primary" />}
+              </View>
               {description !== undefined && (
                 <AppText variant="caption" color="onSurfaceVariant">
                   {description}
                 </AppText>
               )}
             </View>
-            {isChecked && !icon && <Icon name="check" size={16} color="primary" />}
           </Card>
         ))}
       </View>
@@ -80,5 +84,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.control,
   },
   checkedCard: { borderColor: palette.primary, backgroundColor: createTint(palette.primary) },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 }));

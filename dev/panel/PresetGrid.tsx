@@ -70,5 +70,5 @@ export function PresetGrid({ simulator, hub }: HubControlProps): ReactNode {
   ];
 
   const options = [...sensorOptions, ...connectionOptions];
-  return <OptionGrid title="Presets" optionRole="switch" columnCount={2} options={options} />;
+  return <OptionGrid heading="Presets" optionRole="switch" columnCount={2} options={options} />;
 }
