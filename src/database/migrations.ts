@@ -35,7 +35,8 @@ const MIGRATIONS = [
     state TEXT,
     recorded_at INTEGER NOT NULL
   );
-  CREATE INDEX readings_by_sensor_and_time ON readings (sensor_key, recorded_at);
+  -- With value in the index, a chart reads no table page, however many sensors share the table.
+  CREATE INDEX readings_by_sensor_and_time ON readings (sensor_key, recorded_at, value);
 
   -- The phone's clock can be set back, so the latest reading is not always MAX(recorded_at).
   CREATE TRIGGER track_latest_reading AFTER INSERT ON readings BEGIN

@@ -6,7 +6,7 @@ import type { Severity } from '../../domain/status';
 import type { Vehicle } from '../../domain/vehicle';
 import type { ServiceContext } from '../serviceContext';
 import { notifyAlert } from './alertNotifications';
-import { saveAlertEvent } from './saveAlertEvent';
+import { writeAlertEvent } from './writeAlertEvent';
 
 /** Applies the alert rules to a sensor, and is the only writer of its `alertedSeverities`. */
 export interface AlertDispatcher {
@@ -42,7 +42,8 @@ export function createAlertDispatcher(context: ServiceContext): AlertDispatcher 
 
   function publishEvent(event: AlertEvent, vehicle: Vehicle): void {
     notifyAlert(context, event, vehicle.nickname);
-    saveAlertEvent(context, event);
+    stores.alerts.upsertItem(event);
+    writeAlertEvent(context, event);
   }
 
   function dispatchAlert(

@@ -3,7 +3,7 @@ import type { AlertReference } from '../../platform/Notifier';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { ServiceContext } from '../serviceContext';
 import { dismissAlert } from './alertNotifications';
-import { saveAlertEvent } from './saveAlertEvent';
+import { writeAlertEvent } from './writeAlertEvent';
 
 export interface AlertService {
   /** Adds the vehicle's older acknowledged events, which launch does not load, to the store. */
@@ -17,20 +17,25 @@ export interface AlertService {
 export function createAlertService(context: ServiceContext): AlertService {
   const { stores, repositories, notifier } = context;
 
-  function acknowledgeEvent(event: AlertEvent): void {
-    if (event.acknowledged) return;
-    saveAlertEvent(context, { ...event, acknowledged: true });
+  function acknowledgeEvent(event: AlertEvent): AlertEvent {
+    if (event.acknowledged) return event;
+    const acknowledgedEvent = { ...event, acknowledged: true };
+    writeAlertEvent(context, acknowledgedEvent);
     dismissAlert(context, event);
+    return acknowledgedEvent;
+  }
+
+  function updateEvents(vehicleId: string, updateEvent: (event: AlertEvent) => AlertEvent): void {
+    stores.alerts.setList(vehicleId, stores.alerts.getList(vehicleId).map(updateEvent));
   }
 
   function acknowledgeAlert(vehicleId: string, alertId: string): void {
-    const event = stores.alerts.getList(vehicleId).find(({ id }) => id === alertId);
-    if (event) acknowledgeEvent(event);
+    updateEvents(vehicleId, (event) => (event.id === alertId ? acknowledgeEvent(event) : event));
   }
 
   return {
     acknowledgeAlert,
-    acknowledgeAllAlerts: (vehicleId) => stores.alerts.getList(vehicleId).forEach(acknowledgeEvent),
+    acknowledgeAllAlerts: (vehicleId) => updateEvents(vehicleId, acknowledgeEvent),
 
     async loadAlertHistory(vehicleId) {
       const storedEvents = await repositories.alerts.listAlerts(vehicleId);
