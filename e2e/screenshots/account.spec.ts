@@ -1,5 +1,5 @@
 import { test } from '../support/accountFixtures';
-import { expect } from '../support/fixtures';
+import { VIEWPORT_HEIGHT } from '../support/appDriver';
 
 const EMAIL = 'owner@example.com';
 const LONG_EMAIL = 'the.wandering.holiday.home@touring-club.example.com';
@@ -12,11 +12,6 @@ const REQUEST_FAILURES = [
 
 const RETRY_HEADERS = { 'Retry-After': '2700', 'Access-Control-Expose-Headers': 'Retry-After' };
 
-async function captureState(app, name, expectedText) {
-  await expect(app.getText(expectedText).first()).toBeVisible();
-  await app.captureScreen(name, { maxExtraHeight: 0 });
-}
-
 async function openAccountSection(app) {
   await app.pressButton('Settings');
   await app.getButton('Delete my data').scrollIntoViewIfNeeded();
@@ -24,25 +19,25 @@ async function openAccountSection(app) {
 
 test('sign-in: e-mail', async ({ app, page }) => {
   await app.launchApp({ email: null });
-  await captureState(app, 'sign-in-email', 'Send me a code');
+  await app.captureState('sign-in-email', 'Send me a code');
   await app.fillField('E-mail address', 'owner@example');
   await app.pressButton('Send me a code');
-  await captureState(app, 'sign-in-invalid-email', 'Enter an address like');
+  await app.captureState('sign-in-invalid-email', 'Enter an address like');
 
   await app.fillField('E-mail address', EMAIL);
   await page.route('**/auth/code', (route) => route.abort());
   await app.pressButton('Send me a code');
-  await captureState(app, 'sign-in-offline', 'Sign-in needs a connection');
+  await app.captureState('sign-in-offline', 'Sign-in needs a connection');
   for (const [name, expectedText, status, code] of REQUEST_FAILURES) {
     await page.route('**/auth/code', (route) =>
       route.fulfill({ status, json: { code }, headers: RETRY_HEADERS }),
     );
     await app.pressButton('Send me a code');
-    await captureState(app, `sign-in-${name}`, expectedText);
+    await app.captureState(`sign-in-${name}`, expectedText);
   }
   await page.route('**/auth/code', () => {});
   await app.pressButton('Send me a code');
-  await captureState(app, 'sign-in-sending', 'Sending your code');
+  await app.captureState('sign-in-sending', 'Sending your code');
 });
 
 test('sign-in: code', async ({ app, account, page }) => {
@@ -50,16 +45,16 @@ test('sign-in: code', async ({ app, account, page }) => {
   await app.launchApp({ email: null });
   const { code } = await account.requestCode(EMAIL);
   await app.fillField('Sign-in code', '482');
-  await captureState(app, 'sign-in-code', 'Send a new code in');
+  await app.captureState('sign-in-code', 'Send a new code in');
   await page.clock.fastForward('00:30');
   await app.pressButton('Send a new code');
-  await captureState(app, 'sign-in-code-resent', 'We sent a new code');
+  await app.captureState('sign-in-code-resent', 'We sent a new code');
   await page.clock.fastForward('00:30');
   await app.fillField('Sign-in code', code);
-  await captureState(app, 'sign-in-code-wrong', 'wrong or has expired');
+  await app.captureState('sign-in-code-wrong', 'wrong or has expired');
   await page.route('**/auth/verify', (route) => route.abort());
   await app.fillField('Sign-in code', '482913');
-  await captureState(app, 'sign-in-code-offline', 'Sign-in needs a connection');
+  await app.captureState('sign-in-code-offline', 'Sign-in needs a connection');
 });
 
 test('sign-in: passkey failed', async ({ app, page }) => {
@@ -72,48 +67,48 @@ test('sign-in: passkey failed', async ({ app, page }) => {
     });
   });
   await app.pressButton('Sign in with a passkey');
-  await captureState(app, 'sign-in-passkey-failed', 'Passkey sign-in failed');
+  await app.captureState('sign-in-passkey-failed', 'Passkey sign-in failed');
 });
 
 test('account: sign-out and deletion', async ({ app, page }) => {
   await app.launchApp({ email: EMAIL });
   await openAccountSection(app);
-  await captureState(app, 'account-section', EMAIL);
+  await app.captureState('account-section', EMAIL, VIEWPORT_HEIGHT);
   await app.pressButton('Sign out');
-  await captureState(app, 'account-sign-out', 'Sign out?');
+  await app.captureState('account-sign-out', 'Sign out?', VIEWPORT_HEIGHT);
   await app.pressButton('Cancel');
 
   await app.pressButton('Delete my data');
-  await captureState(app, 'account-delete', 'Delete your data?');
+  await app.captureState('account-delete', 'Delete your data?', VIEWPORT_HEIGHT);
   await page.route('**/me', (route) => route.abort(), { times: 1 });
   await app.pressButton('Delete everything');
-  await captureState(app, 'account-delete-failed', 'did not confirm');
+  await app.captureState('account-delete-failed', 'did not confirm', VIEWPORT_HEIGHT);
   // The server never issued the stored token, so it answers 401.
   await app.pressButton('Try again');
-  await captureState(app, 'account-delete-rejected', 'refused the request');
+  await app.captureState('account-delete-rejected', 'refused the request', VIEWPORT_HEIGHT);
   await app.pressButton('Sign in again');
-  await captureState(app, 'sign-in-expired', 'Alarms have stopped');
+  await app.captureState('sign-in-expired', 'Alarms have stopped');
 });
 
 test('account: small phone', async ({ app, account, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.launchApp({ email: null });
-  await captureState(app, 'small-sign-in-email', 'Send me a code');
+  await app.captureState('sign-in-email-small', 'Send me a code', VIEWPORT_HEIGHT);
   await page.route('**/auth/code', (route) => route.abort(), { times: 1 });
   await app.fillField('E-mail address', LONG_EMAIL);
   await app.pressButton('Send me a code');
-  await captureState(app, 'small-sign-in-offline', 'Sign-in needs a connection');
+  await app.captureState('sign-in-offline-small', 'Sign-in needs a connection', VIEWPORT_HEIGHT);
   const { code } = await account.requestCode(LONG_EMAIL);
-  await captureState(app, 'small-sign-in-code', LONG_EMAIL);
+  await app.captureState('sign-in-code-small', LONG_EMAIL, VIEWPORT_HEIGHT);
 
   await app.fillField('Sign-in code', code);
   await openAccountSection(app);
-  await captureState(app, 'small-account-section', LONG_EMAIL);
+  await app.captureState('account-section-small', LONG_EMAIL, VIEWPORT_HEIGHT);
   await app.pressButton('Delete my data');
-  await captureState(app, 'small-account-delete', 'Delete your data?');
+  await app.captureState('account-delete-small', 'Delete your data?', VIEWPORT_HEIGHT);
   await page.route('**/me', (route) => route.abort(), { times: 1 });
   await app.pressButton('Delete everything');
-  await captureState(app, 'small-account-delete-failed', 'did not confirm');
+  await app.captureState('account-delete-failed-small', 'did not confirm', VIEWPORT_HEIGHT);
 });
 
 test('account: deleted', async ({ app, account, email, page }) => {
@@ -124,11 +119,11 @@ test('account: deleted', async ({ app, account, email, page }) => {
   await page.route('**/me', (route) => route.abort(), { times: 1 });
   await app.pressButton('Delete everything');
   await app.pressButton('Delete from this phone only');
-  await captureState(app, 'account-deleted-locally', 'Deleted from this phone only');
+  await app.captureState('account-deleted-locally', 'Deleted from this phone only');
 
   await account.signIn(email);
   await openAccountSection(app);
   await app.pressButton('Delete my data');
   await app.pressButton('Delete everything');
-  await captureState(app, 'account-deleted', 'Everything is deleted');
+  await app.captureState('account-deleted', 'Everything is deleted');
 });

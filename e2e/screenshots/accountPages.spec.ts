@@ -4,7 +4,7 @@ import { createCodeMail } from '../../server/src/mail/codeMail';
 import { ERROR_STATES } from '../../server/src/passkeyPage/pageStates';
 import { renderErrorPage } from '../../server/src/passkeyPage/renderPage';
 import { test } from '../support/accountFixtures';
-import { createAppDriver } from '../support/appDriver';
+import { createAppDriver, VIEWPORT_HEIGHT } from '../support/appDriver';
 import { expect } from '../support/fixtures';
 
 async function capturePage(page, name, expectedHeading) {
@@ -46,7 +46,7 @@ test('passkey page: enrolment', async ({ app, account, email, webOrigin }) => {
 
 test('passkey page: already enrolled', async ({ app, account, email }) => {
   await enrolPasskey({ app, account, email });
-  await app.captureScreen('account-passkey-added', { maxExtraHeight: 0 });
+  await app.captureScreen('account-passkey-added', VIEWPORT_HEIGHT);
   const popup = await account.openPasskeyPage('Add a passkey');
   await pressMainButton(popup);
   await capturePage(popup, 'passkey-add-duplicate', 'You already have a passkey');
@@ -96,5 +96,5 @@ test('code e-mail', async ({ page }) => {
   const [{ cid, path }] = attachments;
   const logoUrl = `data:image/png;base64,${await readFile(path, 'base64')}`;
   await page.setContent(html.replace(`cid:${cid}`, logoUrl));
-  await capturePage(page, 'code-email', 'Your sign-in code');
+  await capturePage(page, 'email-sign-in-code', 'Your sign-in code');
 });

@@ -5,6 +5,7 @@ import {
   createTyreFrame,
   createValueFrame,
 } from '../../dev/harness/frames';
+import { VIEWPORT_HEIGHT } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
 import { setNotificationPermission } from '../support/setNotificationPermission';
 
@@ -24,24 +25,15 @@ async function openAlerts(app) {
   await app.openTab('Alerts');
 }
 
-function executeSql(page, sql) {
-  return page.evaluate(async (statement) => {
-    const database = await globalThis.browserDependencies.openDatabase();
-    await database.execute(statement);
-  }, sql);
-}
-
 test('alerts: empty, with and without notifications', async ({ app, page }) => {
   await app.launchApp();
   await openAlerts(app);
-  await expect(app.getText('No alerts')).toBeVisible();
-  await app.captureScreen('alerts-empty');
+  await app.captureState('alerts-empty', 'No alerts');
   await setNotificationPermission(page, 'blocked');
   await expect(app.getButton(/^Notifications are off/)).toBeVisible();
   await app.captureScreen('alerts-notifications-refused-empty');
   await app.sendFrame(createDrawbarFrame(108));
-  await expect(app.getText('Drawbar load too heavy')).toBeVisible();
-  await app.captureScreen('alerts-notifications-refused');
+  await app.captureState('alerts-notifications-refused', 'Drawbar load too heavy');
 });
 
 test('alerts: new and acknowledged', async ({ app, page }) => {
@@ -79,7 +71,7 @@ test('alerts: long list', async ({ app, page }) => {
   await expect(app.getText('Willow · 104 new')).toBeVisible();
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 2700);
-  await app.captureScreen('alerts-long-list', { maxExtraHeight: 0 });
+  await app.captureState('alerts-long-list', '99+', VIEWPORT_HEIGHT);
 });
 
 test('alerts: older events cannot be loaded', async ({ app, page, consoleProblems }) => {
@@ -87,10 +79,9 @@ test('alerts: older events cannot be loaded', async ({ app, page, consoleProblem
   await app.openVehicle();
   await app.sendFrame(createGasLeakFrame('leak'));
   await expect(page.getByRole('tab', { name: 'Alerts, 1 new' })).toBeVisible();
-  await executeSql(page, 'ALTER TABLE alerts RENAME TO unreadable_alerts');
+  await app.executeSql('ALTER TABLE alerts RENAME TO unreadable_alerts');
   await app.openTab('Alerts');
-  await expect(app.getText('Could not load older alerts')).toBeVisible();
-  await app.captureScreen('alerts-history-failed');
+  await app.captureState('alerts-history-failed', 'Could not load older alerts');
   expect(consoleProblems.splice(0)).toContainEqual(expect.stringContaining('alerts.loadHistory'));
 });
 
@@ -99,6 +90,5 @@ test('alerts: small phone', async ({ app }) => {
   await openAlerts(app);
   for (const frame of ALERTING_FRAMES) await app.sendFrame(frame);
   await app.pressButton(/^Left tyre low/);
-  await expect(app.getText('Warning · Acknowledged')).toBeVisible();
-  await app.captureScreen('alerts-small-phone', { maxExtraHeight: 300 });
+  await app.captureState('alerts-small', 'Warning · Acknowledged', { maxExtraHeight: 300 });
 });

@@ -11,13 +11,9 @@ test('launch: splash', async ({ app, page }) => {
 test('launch: the database cannot be opened', async ({ app, page, consoleProblems }) => {
   await app.launchApp();
   await app.openVehicle();
-  await page.evaluate(async () => {
-    const database = await globalThis.browserDependencies.openDatabase();
-    await database.execute('PRAGMA user_version = 1000');
-  });
+  await app.executeSql('PRAGMA user_version = 1000');
   await page.reload();
-  await expect(app.getText('Could not open your data')).toBeVisible();
-  await app.captureScreen('launch-database-failed');
+  await app.captureState('launch-database-failed', 'Could not open your data');
   expect(consoleProblems.splice(0)).toEqual([expect.stringContaining('app.launch')]);
 });
 

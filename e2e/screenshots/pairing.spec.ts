@@ -1,3 +1,4 @@
+import { VIEWPORT_HEIGHT } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
 import {
   fillPairingForm,
@@ -7,40 +8,27 @@ import {
   pairCaravan,
   setRadioState,
 } from '../support/pairingFlow';
-
-async function captureState(app, name, expectedText) {
-  await expect(app.getText(expectedText)).toBeVisible();
-  await app.captureScreen(`pairing-${name}`);
-}
-
-/** Runs in the page. The app reads the permission each time that it returns to the foreground. */
-function resetNotificationPermission() {
-  globalThis.browserDependencies.notifier.store.setState({ permission: 'undetermined' });
-  for (const value of ['hidden', 'visible']) {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }
-}
+import { setNotificationPermission } from '../support/setNotificationPermission';
 
 test('pairing: permission and Bluetooth', async ({ app, page }) => {
   await app.launchApp(NEW_OWNER);
   await setRadioState(page, { permission: 'denied' });
   await app.pressButton('Add vehicle');
-  await captureState(app, 'permission', 'Compatible vehicles');
+  await app.captureState('pairing-permission', 'Compatible vehicles');
   await app.pressButton('Continue');
-  await captureState(app, 'denied', 'Bluetooth permission needed');
+  await app.captureState('pairing-denied', 'Bluetooth permission needed');
   await setRadioState(page, { permission: 'granted', power: 'off' });
-  await captureState(app, 'bluetooth-off', 'Bluetooth is off');
+  await app.captureState('pairing-bluetooth-off', 'Bluetooth is off');
   await setRadioState(page, { power: 'unsupported' });
-  await captureState(app, 'unsupported', 'This phone has no Bluetooth LE');
+  await app.captureState('pairing-unsupported', 'This phone has no Bluetooth LE');
   await setRadioState(page, { power: 'on', scanFailure: 'locationServicesOff' });
-  await captureState(app, 'location-off', 'Location is off');
+  await app.captureState('pairing-location-off', 'Location is off');
   await setRadioState(page, { scanFailure: 'scanFailed' });
   await app.pressButton('Search again');
-  await captureState(app, 'scan-failed', 'The search did not work');
+  await app.captureState('pairing-scan-failed', 'The search did not work');
   await setRadioState(page, { scanFailure: null });
   await app.pressButton('Search again');
-  await captureState(app, 'hubs', 'Hubs nearby');
+  await app.captureState('pairing-hubs', 'Hubs nearby');
 });
 
 test('pairing: no hub, then paired hubs', async ({ app, page }) => {
@@ -48,27 +36,32 @@ test('pairing: no hub, then paired hubs', async ({ app, page }) => {
   await app.launchApp();
   await page.evaluate(() => globalThis.hubSimulator.hubs.forEach((hub) => hub.stop()));
   await openScanStep(app);
-  await captureState(app, 'scanning', 'Looking for your hub');
+  await app.captureState('pairing-scanning', 'Looking for your hub');
   await page.clock.fastForward('00:15');
-  await captureState(app, 'none-found', 'No hub found');
+  await app.captureState('pairing-none-found', 'No hub found');
   await page.evaluate(() => globalThis.hubSimulator.hubs.forEach((hub) => hub.start()));
   await app.pressButton('Search again');
-  await captureState(app, 'hubs-paired', 'Already paired as Willow');
+  await app.captureState('pairing-hubs-paired', 'Already paired as Willow');
 });
 
 test('pairing: form', async ({ app, page }) => {
   await app.launchApp(NEW_OWNER);
   await openFormStep(app);
-  await captureState(app, 'form', 'The 6 digits printed on the hub.');
+  await app.captureState('pairing-form', 'The 6 digits printed on the hub.');
   await app.pressButton('Pair');
-  await captureState(app, 'form-invalid', 'Enter all 6 digits.');
+  await app.captureState('pairing-form-invalid', 'Enter all 6 digits.');
+});
+
+test('pairing: wrong code', async ({ app, page }) => {
+  await app.launchApp(NEW_OWNER);
+  await openFormStep(app);
   await fillPairingForm(app, page, '481526');
   await app.pressButton('Pair');
-  await captureState(app, 'refused', '2 attempts left');
+  await app.captureState('pairing-refused', '2 attempts left');
   await app.pressButton('Pair');
   await expect(app.getText('1 attempt left')).toBeVisible();
   await app.pressButton('Pair');
-  await captureState(app, 'locked', /^Pairing is locked/);
+  await app.captureState('pairing-locked', /^Pairing is locked/);
 });
 
 test('pairing: failed attempts', async ({ app, page, consoleProblems }) => {
@@ -80,49 +73,48 @@ test('pairing: failed attempts', async ({ app, page, consoleProblems }) => {
       Promise.reject(new Error('Disk full'));
   });
   await app.pressButton('Pair');
-  await captureState(app, 'save-failed', 'Could not save to this phone');
+  await app.captureState('pairing-save-failed', 'Could not save to this phone');
   expect(consoleProblems.splice(0)).toEqual([expect.stringContaining('pairing.save')]);
   await app.stopHub();
   await app.pressButton('Pair');
-  await captureState(app, 'link-lost', 'Could not reach the hub');
+  await app.captureState('pairing-link-lost', 'Could not reach the hub');
   await page.evaluate(() => {
     globalThis.hubSimulator.transport.connect = async () => ({ result: 'incompatible' });
   });
   await app.pressButton('Pair');
-  await captureState(app, 'incompatible', 'This hub is not compatible');
+  await app.captureState('pairing-incompatible', 'This hub is not compatible');
 });
 
 test('pairing: pending', async ({ app, page }) => {
   await app.launchApp(NEW_OWNER);
   await setRadioState(page, { connectDelayMs: 60_000 });
   await pairCaravan(app, page);
-  await captureState(app, 'pending', 'Pairing…');
+  await app.captureState('pairing-pending', 'Pairing…');
 });
 
 test('pairing: notifications and the first readings', async ({ app, page }) => {
   await app.launchApp(NEW_OWNER);
-  await page.evaluate(resetNotificationPermission);
+  await setNotificationPermission(page, 'undetermined');
   await pairCaravan(app, page);
-  await captureState(app, 'notifications', 'Vehicle added');
+  await app.captureState('pairing-notifications', 'Vehicle added');
   await app.pressButton('Allow notifications');
   await app.openVehicle();
   await expect(app.getButton(/^Drawbar load,.*default limit$/)).toBeVisible();
-  await app.captureScreen('drawbar-tile-unconfirmed', { maxExtraHeight: 0 });
+  await app.captureScreen('drawbar-tile-unconfirmed', VIEWPORT_HEIGHT);
   await app.pressButton(/^Drawbar load,/);
-  await expect(app.getText(/^No history yet/)).toBeVisible();
-  await app.captureScreen('drawbar-detail-unconfirmed');
+  await app.captureState('drawbar-detail-unconfirmed', /^No history yet/);
 });
 
 test('pairing: small phone', async ({ app, page }) => {
   await app.launchSmallPhone();
   await app.pressButton('Add vehicle');
-  await captureState(app, 'small-permission', 'Compatible vehicles');
+  await app.captureState('pairing-permission-small', 'Compatible vehicles');
   await app.pressButton('Continue');
-  await captureState(app, 'small-hubs', 'Hubs nearby');
+  await app.captureState('pairing-hubs-small', 'Hubs nearby');
   await app.pressButton('Hub 0B33');
   await app.fillField('Pairing code', '481526');
   await app.fillField('Nickname', 'Marigold the Wandering Holiday');
   await page.getByRole('radio', { name: 'Motorhome' }).click();
   await app.pressButton('Pair');
-  await captureState(app, 'small-form', 'Code not accepted');
+  await app.captureState('pairing-form-small', 'Code not accepted');
 });

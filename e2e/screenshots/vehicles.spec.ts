@@ -24,8 +24,7 @@ function suspendConnections() {
 
 test('vehicles: empty', async ({ app }) => {
   await app.launchApp(NEW_OWNER);
-  await expect(app.getText('Welcome aboard')).toBeVisible();
-  await app.captureScreen('vehicles-empty');
+  await app.captureState('vehicles-empty', 'Welcome aboard');
 });
 
 test('vehicles: statuses and connection states', async ({ app, page }) => {
@@ -33,12 +32,10 @@ test('vehicles: statuses and connection states', async ({ app, page }) => {
   await openVehicleList(app);
   await app.sendFrame(createValueFrame('freshTank', 15), MOTORHOME_HUB.id);
   await app.stopHub(MOTORHOME_HUB.id);
-  await expect(app.getText('1 new alert')).toBeVisible();
-  await app.captureScreen('vehicles-list');
+  await app.captureState('vehicles-list', '1 new alert');
   await setRadioState(page, { power: 'off' });
   await page.clock.fastForward('24:00:00');
-  await expect(app.getText('Readings out of date')).toBeVisible();
-  await app.captureScreen('vehicles-bluetooth-off');
+  await app.captureState('vehicles-bluetooth-off', 'Readings out of date');
 });
 
 test('vehicles: connecting', async ({ app, page }) => {
@@ -54,18 +51,15 @@ test('vehicles: swipe, menu, rename and remove', async ({ app, page }) => {
   await expect(app.getButton('Remove')).toBeVisible();
   await app.captureScreen('vehicles-swiped');
   await app.pressButton('Rename');
-  await expect(app.getText('Rename vehicle')).toBeVisible();
-  await app.captureScreen('vehicles-rename');
+  await app.captureState('vehicles-rename', 'Rename vehicle');
   await app.fillField('Nickname', ' ');
   await app.pressButton('Save');
-  await expect(app.getText(/^Enter a nickname/)).toBeVisible();
-  await app.captureScreen('vehicles-rename-invalid');
+  await app.captureState('vehicles-rename-invalid', /^Enter a nickname/);
   await app.pressButton('Cancel');
   await app.pressButton('Options for Willow');
   await app.captureScreen('vehicles-menu');
   await page.getByRole('menuitem', { name: 'Remove' }).click();
-  await expect(app.getText('Remove Willow?')).toBeVisible();
-  await app.captureScreen('vehicles-remove');
+  await app.captureState('vehicles-remove', 'Remove Willow?');
 });
 
 test('vehicles: code needed again', async ({ app, page }) => {
@@ -78,8 +72,7 @@ test('vehicles: code needed again', async ({ app, page }) => {
   await expect(app.getButton(/^Re-enter the code/)).toBeVisible();
   await app.captureScreen('vehicles-code-required');
   await app.pressButton(/^Re-enter the code/);
-  await expect(app.getText('Pair again')).toBeVisible();
-  await app.captureScreen('vehicles-code-form');
+  await app.captureState('vehicles-code-form', 'Pair again');
 });
 
 test('vehicles: small phone', async ({ app, page }) => {
@@ -89,6 +82,5 @@ test('vehicles: small phone', async ({ app, page }) => {
   await app.stopHub(MOTORHOME_HUB.id);
   await page.clock.fastForward('24:00:00');
   await app.sendFrame(createDrawbarFrame(40));
-  await expect(app.getText('Advisory: Drawbar load')).toBeVisible();
-  await app.captureScreen('vehicles-small');
+  await app.captureState('vehicles-small', 'Advisory: Drawbar load');
 });

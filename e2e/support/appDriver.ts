@@ -5,6 +5,9 @@ import { TEST_LOGIN } from '../../dev/testLogin';
 
 const ANIMATION_DURATION_MS = 500;
 
+/** Capture options that keep the viewport's height, whatever scrolls. */
+export const VIEWPORT_HEIGHT = { maxExtraHeight: 0 };
+
 /** Runs in the page: returns by how much the tallest visible list exceeds its viewport. */
 function measureScrollOverflow() {
   const overflows = [...document.querySelectorAll('div')]
@@ -39,6 +42,29 @@ export function createAppDriver(page: Page) {
     await loadPage();
   }
 
+  function executeSql(sql: string) {
+    return page.evaluate(async (statement) => {
+      const database = await globalThis.browserDependencies.openDatabase();
+      await database.execute(statement);
+    }, sql);
+  }
+
+  /** Saves `screenshots/<name>.<theme>.png` in both themes, tall enough to show what scrolls. */
+  async function captureScreen(name: string, { maxExtraHeight = 900 } = {}) {
+    const viewport = page.viewportSize();
+    // A phone has no hover state.
+    await page.mouse.move(0, 0);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    const extraHeight = Math.min(maxExtraHeight, await page.evaluate(measureScrollOverflow));
+    await page.setViewportSize({ ...viewport, height: viewport.height + extraHeight });
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS / 2);
+      await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
+    }
+    await page.setViewportSize(viewport);
+  }
+
   return {
     getButton,
     getText,
@@ -48,18 +74,19 @@ export function createAppDriver(page: Page) {
       page.getByRole('textbox', { name, exact: true }).fill(text),
 
     launchApp,
+    executeSql,
+    captureScreen,
 
     /** Opens the test login's vehicles at 320 dp, in psi and °F, with 30-character nicknames. */
     async launchSmallPhone() {
       await page.setViewportSize({ width: 320, height: 568 });
       await launchApp({ settings: { pressureUnit: 'psi', tempUnit: 'F' } });
       await expect(getButton(/^Blue Van/)).toBeVisible();
-      await page.evaluate(async () => {
-        const database = await globalThis.browserDependencies.openDatabase();
-        await database.execute(
-          "UPDATE vehicles SET nickname = substr(nickname || ' the Wandering Holiday Home', 1, 30)",
-        );
-      });
+      await executeSql(`
+        UPDATE vehicles SET nickname = CASE nickname
+          WHEN 'Willow' THEN 'Willow the Wandering Homestead'
+          ELSE 'Blue Van the Wandering Holiday'
+        END`);
       await loadPage();
     },
 
@@ -78,18 +105,10 @@ export function createAppDriver(page: Page) {
     stopHub: (hubId = CARAVAN_HUB.id) =>
       page.evaluate((id) => globalThis.hubSimulator.stopHub(id), hubId),
 
-    /** Saves `screenshots/<name>.<theme>.png` in both themes, tall enough to show what scrolls. */
-    async captureScreen(name: string, { maxExtraHeight = 900 } = {}) {
-      const viewport = page.viewportSize();
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      const extraHeight = Math.min(maxExtraHeight, await page.evaluate(measureScrollOverflow));
-      await page.setViewportSize({ ...viewport, height: viewport.height + extraHeight });
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(ANIMATION_DURATION_MS / 2);
-        await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
-      }
-      await page.setViewportSize(viewport);
+    /** Like `captureScreen`, once `expectedText` is visible. */
+    async captureState(name: string, expectedText: string | RegExp, options = {}) {
+      await expect(getText(expectedText).first()).toBeVisible();
+      await captureScreen(name, options);
     },
   };
 }
