@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { Button } from 'react-native-paper';
+import { View } from 'react-native';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { BUTTON_HEIGHT, radii, spacing, TOUCH_TARGET_SIZE } from '../theme/metrics';
-import type { ColorName } from '../theme/palettes';
+import { type ColorName, createTint } from '../theme/palettes';
 import { LIMITED_FONT_SCALE } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
-import type { IconName } from './Icon';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link' | 'plain';
 
@@ -28,6 +30,7 @@ interface AppButtonProps {
   isDisabled?: boolean;
 }
 
+/** Built on `TouchableRipple` so that `label` wraps: Paper's `Button` truncates it to one line. */
 export function AppButton({
   label,
   onPress,
@@ -39,31 +42,52 @@ export function AppButton({
   const palette = usePalette();
   const styles = useStyles();
   const { text, fill } = VARIANT_COLORS[variant];
+  const isDimmed = isDisabled && !isPending;
+  const color = isDimmed ? 'onSurfaceVariant' : text;
+
   return (
-    <Button
-      mode={fill ? 'contained' : 'text'}
-      buttonColor={fill && palette[fill]}
-      textColor={palette[text]}
-      icon={icon}
-      loading={isPending}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      aria-busy={isPending}
       disabled={isDisabled || isPending}
-      accessibilityLabel={label}
-      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      rippleColor={createTint(palette[text])}
       onPress={() => onPress()}
-      style={[styles.button, variant === 'secondary' && styles.outlined]}
-      contentStyle={fill ? styles.filledContent : styles.textContent}
-      labelStyle={fill && !icon && !isPending && styles.wideLabel}
+      style={[
+        styles.button,
+        fill && [styles.filled, { backgroundColor: palette[isDimmed ? 'surfaceVariant' : fill] }],
+        variant === 'secondary' && styles.outlined,
+      ]}
     >
-      {label}
-    </Button>
+      <View style={styles.content}>
+        {isPending && <ActivityIndicator aria-hidden size={18} color={palette[color]} />}
+        {!isPending && icon && <Icon name={icon} color={color} />}
+        <AppText
+          variant="bodyStrong"
+          color={color}
+          isCentered
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  button: { borderRadius: radii.button },
+  button: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE, borderRadius: radii.button },
+  filled: { minHeight: BUTTON_HEIGHT },
   outlined: { borderWidth: 1, borderColor: palette.outline },
-  filledContent: { minHeight: BUTTON_HEIGHT },
-  // Paper's wider margins make room for an icon, and truncate a long label on a small phone.
-  wideLabel: { marginHorizontal: spacing.gap },
-  textContent: { minHeight: TOUCH_TARGET_SIZE },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.gap,
+  },
+  label: { flexShrink: 1 },
 }));

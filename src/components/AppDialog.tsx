@@ -1,16 +1,19 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/metrics';
 import { AppButton, type ButtonVariant } from './AppButton';
 import { AppText } from './AppText';
+import { GasLeakBanners } from './layout/GasLeakBanners';
 
-interface DialogAction {
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+export interface DialogAction {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -19,7 +22,7 @@ interface DialogAction {
 
 interface AppDialogProps {
   title: string;
-  message?: string;
+  message: string;
   actions: DialogAction[];
   /** Defaults to "Cancel". */
   dismissLabel?: string;
@@ -27,11 +30,28 @@ interface AppDialogProps {
   children?: ReactNode;
 }
 
+interface DialogContentProps extends AppDialogProps {
+  /** Defaults to false, so that a tap outside the dialog discards no typed text. */
+  canDismissOnBackdrop?: boolean;
+}
+
+/** False at first, so that a double tap that opens a dialog does not also confirm or dismiss it. */
+function useIsInteractive(): boolean {
+  const [isInteractive, setIsInteractive] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return isInteractive;
+}
+
 /** A dialog that is open while it is mounted. */
 export function AppDialog(props: AppDialogProps): ReactNode {
   return (
     <Portal>
-      <DialogContent {...props} />
+      <DialogContent canDismissOnBackdrop {...props} />
     </Portal>
   );
 }
@@ -45,62 +65,67 @@ export function DialogContent({
   message,
   actions,
   dismissLabel,
+  canDismissOnBackdrop = false,
   onDismiss,
   children,
-}: AppDialogProps): ReactNode {
+}: DialogContentProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  const maxHeight =
-    useWindowDimensions().height - insets.top - insets.bottom - keyboardHeight - spacing.xl;
+  const marginBottom = Math.max(insets.bottom, keyboardHeight);
+  const maxHeight = useWindowDimensions().height - insets.top - marginBottom - spacing.xl;
+  const isInteractive = useIsInteractive();
   const isPending = actions.some((action) => action.isPending);
 
   return (
-    <Dialog
+    <Modal
       visible
-      dismissable={!isPending}
-      onDismiss={onDismiss}
-      style={[styles.dialog, { marginBottom: keyboardHeight }]}
+      dismissable={canDismissOnBackdrop && isInteractive}
+      dismissableBackButton
+      overlayAccessibilityLabel={t('common.closeDialog')}
+      onDismiss={isPending ? undefined : onDismiss}
+      style={{ marginBottom }}
+      contentContainerStyle={styles.dialog}
     >
-      <View style={styles.frame}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={{ maxHeight }}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
-          {children}
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <AppButton key={action.label} {...action} isDisabled={isPending} />
-            ))}
-            <AppButton
-              variant="plain"
-              label={dismissLabel ?? t('common.cancel')}
-              isDisabled={isPending}
-              onPress={onDismiss}
-            />
-          </View>
-        </ScrollView>
-      </View>
-    </Dialog>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={{ maxHeight }}
+        contentContainerStyle={styles.content}
+      >
+        {/* The backdrop dims the screen's own banner, and a tall dialog covers it. */}
+        <GasLeakBanners />
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText color="onSurfaceVariant">{message}</AppText>
+        {children}
+        <View style={[styles.actions, !isInteractive && styles.inert]}>
+          {actions.map((action) => (
+            <AppButton key={action.label} {...action} isDisabled={isPending} />
+          ))}
+          <AppButton
+            variant="plain"
+            label={dismissLabel ?? t('common.cancel')}
+            isDisabled={isPending}
+            onPress={onDismiss}
+          />
+        </View>
+      </ScrollView>
+    </Modal>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   dialog: {
-    marginTop: 0,
     marginHorizontal: spacing.gutter,
     borderRadius: radii.dialog,
     borderWidth: 1,
     borderColor: palette.outline,
+    backgroundColor: palette.surface,
   },
-  // Dialog gives its first child a top margin, which would not scroll.
-  frame: { marginTop: 0 },
   content: { gap: spacing.gap, padding: spacing.lg, paddingBottom: spacing.gap },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
+  inert: { pointerEvents: 'none' },
 }));

@@ -17,6 +17,7 @@ export function GuardModeRow({ vehicle, title }: GuardModeRowProps): ReactNode {
   return (
     <SwitchRow
       icon={vehicle.guardMode ? onIcon : 'shield-off-outline'}
+      iconColor={warningText ? 'warning' : undefined}
       title={title}
       description={warningText ?? t('guard.description')}
       isOn={vehicle.guardMode}

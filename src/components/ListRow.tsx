@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/metrics';
 import type { ColorName } from '../theme/palettes';
@@ -31,9 +32,10 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && !hasLargeText && <Icon name={icon} color={iconColor} />}
       <View style={styles.text}>
         <AppText variant="bodyMedium" color={titleColor}>
           {title}
@@ -48,12 +50,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View {...accessibilityProps} style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Pressable
       role="button"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { spacing } from '../theme/metrics';
 import { TONE_COLORS, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
@@ -27,9 +28,11 @@ export function NoticeCard({
   isProminent,
   onPress,
 }: NoticeCardProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card accessible tone={isProminent ? tone : 'normal'} onPress={onPress} style={styles.card}>
-      <IconDisc icon={icon} color={TONE_COLORS[tone].status} size={38} />
+      {!hasLargeText && <IconDisc icon={icon} color={TONE_COLORS[tone].status} size={38} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {message !== undefined && (

@@ -1,16 +1,25 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SnackbarContext, type SnackbarMessage } from '../hooks/useSnackbar';
-import { radii, spacing } from '../theme/metrics';
+import { BUTTON_HEIGHT, radii, spacing } from '../theme/metrics';
+import { LIMITED_FONT_SCALE } from '../theme/typography';
 
 /** Clears a tab bar or a screen's main button. */
-const BOTTOM_OFFSET = 76;
+const BOTTOM_OFFSET = 70;
 
 /** Hosts the app's dialogs and menus, and shows one snackbar at a time above them. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<(SnackbarMessage & { key: number }) | null>(null);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  // On Android the snackbar is a live region, which announces itself.
+  useAnnouncement(Platform.OS === 'ios' ? message?.text : null);
+
   // A new key restarts the snackbar's timer.
   const showSnackbar = useCallback((next: SnackbarMessage) => {
     setMessage((current) => ({ ...next, key: (current?.key ?? 0) + 1 }));
@@ -26,7 +35,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
           action={message.action}
           duration={message.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
           onDismiss={() => setMessage((current) => (current === message ? null : current))}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[
+            styles.wrapper,
+            { paddingBottom: Math.max(insets.bottom, keyboardHeight) },
+          ]}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.snackbar}
         >
           {message.text}
@@ -38,5 +51,10 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 
 const styles = StyleSheet.create({
   wrapper: { bottom: BOTTOM_OFFSET },
-  snackbar: { marginHorizontal: spacing.gutter, borderRadius: radii.control },
+  snackbar: {
+    minHeight: BUTTON_HEIGHT,
+    alignItems: 'center',
+    marginHorizontal: spacing.gutter,
+    borderRadius: radii.button,
+  },
 });

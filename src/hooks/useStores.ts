@@ -1,4 +1,4 @@
-import { useStore } from 'zustand';
+import { type ExtractState, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { AlertEvent } from '../domain/alertEvent';
@@ -8,7 +8,10 @@ import type { Settings } from '../domain/settings';
 import type { LiveVehicle } from '../domain/vehicle';
 import type { Formatter } from '../i18n/formatter';
 import type { DeviceState } from '../store/deviceStore';
+import type { SessionStore } from '../store/sessionStore';
 import { useServices } from './useServices';
+
+type SessionState = ExtractState<SessionStore>;
 
 // Each hook renders its component again only when the selected value changes.
 
@@ -24,6 +27,10 @@ export function useDeviceState<Name extends keyof DeviceState>(name: Name): Devi
   return useStore(useServices().stores.device, (state) => state[name]);
 }
 
+export function useSessionState<Name extends keyof SessionState>(name: Name): SessionState[Name] {
+  return useStore(useServices().stores.session, (state) => state[name]);
+}
+
 export function useVehicles(): LiveVehicle[] {
   return useStore(useServices().stores.vehicles, ({ vehicles }) => vehicles);
 }
@@ -31,6 +38,18 @@ export function useVehicles(): LiveVehicle[] {
 export function useVehicle(vehicleId: string): LiveVehicle | undefined {
   const store = useServices().stores.vehicles;
   return useStore(store, () => store.findVehicle(vehicleId));
+}
+
+/** Returns the vehicles whose gas sensor last reported a leak, stale or not. */
+export function useLeakingVehicles(): LiveVehicle[] {
+  const { vehicles, sensors } = useServices().stores;
+  const hasLeak = ({ id }: LiveVehicle): boolean =>
+    sensors.getList(id).some(({ state }) => state === 'leak');
+  const selectVehicles = useShallow(() => vehicles.getState().vehicles.filter(hasLeak));
+
+  // The selection depends on both stores.
+  useStore(sensors, selectVehicles);
+  return useStore(vehicles, selectVehicles);
 }
 
 /** Selects from a vehicle's sensors. The result is compared shallowly. */

@@ -8,15 +8,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { useStore } from 'zustand';
 
 import { SnackbarProvider } from '../components/SnackbarProvider';
 import { useServices } from '../hooks/useServices';
-import { useSetting } from '../hooks/useStores';
+import { useSessionState, useSetting } from '../hooks/useStores';
 import { ErrorBoundary } from '../screens/launch/ErrorBoundary';
 import { LaunchFailedScreen } from '../screens/launch/LaunchFailedScreen';
 import { SplashScreen } from '../screens/launch/SplashScreen';
 import { darkTheme, lightTheme } from '../theme/appTheme';
+import { GasLeakAnnouncer } from './GasLeakAnnouncer';
 import { RootNavigator } from './RootNavigator';
 
 const FONTS = {
@@ -27,34 +27,40 @@ const FONTS = {
   ...MaterialCommunityIcons.font,
 };
 
-function LaunchSwitch(): ReactNode {
-  const { stores, crashReporter } = useServices();
-  const launchStatus = useStore(stores.session, (state) => state.launchStatus);
+/** A failure also ends the loading, because the app is usable in the system font. */
+function useIsLoadingFonts(): boolean {
+  const { crashReporter } = useServices();
   const [hasLoadedFonts, fontError] = useFonts(FONTS);
 
-  // Without its fonts the app is still usable in the system font.
   useEffect(() => {
     if (fontError) crashReporter.reportError(fontError, 'fonts.load');
   }, [crashReporter, fontError]);
 
-  if (launchStatus === 'loading' || (!hasLoadedFonts && !fontError)) return <SplashScreen />;
-  return launchStatus === 'failed' ? <LaunchFailedScreen /> : <RootNavigator />;
+  return !hasLoadedFonts && !fontError;
 }
 
 /** Applies the owner's theme, and shows the screens once the launch has finished. */
 export function AppRoot(): ReactNode {
   const { crashReporter } = useServices();
+  const launchStatus = useSessionState('launchStatus');
+  const isLoading = useIsLoadingFonts() || launchStatus === 'loading';
   const themeSetting = useSetting('theme');
   const systemScheme = useColorScheme();
-  const isLight = (themeSetting === 'system' ? systemScheme : themeSetting) === 'light';
+  // The native splash screen follows the system's scheme, and `SplashScreen` must match it.
+  const isLight =
+    (isLoading || themeSetting === 'system' ? systemScheme : themeSetting) === 'light';
+
+  function renderScreens(): ReactNode {
+    if (isLoading) return <SplashScreen />;
+    return launchStatus === 'failed' ? <LaunchFailedScreen /> : <RootNavigator />;
+  }
 
   return (
     <PaperProvider theme={isLight ? lightTheme : darkTheme}>
       <StatusBar style={isLight ? 'dark' : 'light'} />
+      <GasLeakAnnouncer />
       <ErrorBoundary crashReporter={crashReporter}>
-        <SnackbarProvider>
-          <LaunchSwitch />
-        </SnackbarProvider>
+        <SnackbarProvider>{renderScreens()}</SnackbarProvider>
       </ErrorBoundary>
     </PaperProvider>
   );

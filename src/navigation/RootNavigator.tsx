@@ -2,10 +2,9 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { useState, type ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
-import { useStore } from 'zustand';
 
-import { useServices } from '../hooks/useServices';
-import type { RootStackParamList } from '../routes';
+import { useSessionState } from '../hooks/useStores';
+import { type RootStackParamList, STACK_OPTIONS } from '../routes';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { DrawbarMeasuringScreen } from '../screens/drawbar/DrawbarMeasuringScreen';
 import { VehicleDimensionsScreen } from '../screens/level/VehicleDimensionsScreen';
@@ -20,21 +19,19 @@ import { VehicleTabs } from './VehicleTabs';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
-
 /** The back swipe starts where a slider at its minimum has its handle. */
 const EDITOR_OPTIONS: StackNavigationOptions = { gestureResponseDistance: 20 };
 
 export function RootNavigator(): ReactNode {
   const theme = useTheme<AppTheme>();
-  const isSignedIn = useStore(useServices().stores.session, ({ session }) => session !== null);
+  const isSignedIn = useSessionState('session') !== null;
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   useAlertTapNavigation(navigation, isReady && isSignedIn);
 
   return (
     <NavigationContainer ref={navigation} theme={theme.navigation} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {isSignedIn ? (
           <>
             <Stack.Screen name="Vehicles" component={VehiclesScreen} />

@@ -5,6 +5,7 @@ import { createTint, darkPalette, lightPalette, type Palette } from './palettes'
 import { fontFamilies, textStyles } from './typography';
 
 export interface AppTheme extends MD3Theme {
+  colorScheme: 'dark' | 'light';
   palette: Palette;
   navigation: NavigationTheme;
 }
@@ -16,7 +17,6 @@ const baseFonts = configureFonts({
 
 const paperFonts: MD3Theme['fonts'] = {
   ...baseFonts,
-  headlineSmall: { ...baseFonts.headlineSmall, ...textStyles.title },
   labelLarge: { ...baseFonts.labelLarge, ...textStyles.bodyStrong },
   bodyLarge: { ...baseFonts.bodyLarge, ...textStyles.body },
 };
@@ -46,6 +46,7 @@ function createAppTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: P
   const { surface, surfaceRaised } = palette;
   return {
     ...baseTheme,
+    colorScheme: baseTheme.dark ? 'dark' : 'light',
     palette,
     navigation: createNavigationTheme(palette, baseTheme.dark),
     fonts: paperFonts,

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import { CODE_LENGTH, extractCodeDigits } from '../../domain/credentials';
+import type { AppTheme } from '../../theme/appTheme';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/metrics';
 import { LIMITED_FONT_SCALE } from '../../theme/typography';
@@ -22,6 +24,7 @@ export function CodeField({
   onChangeCode,
   ...inputProps
 }: CodeFieldProps): ReactNode {
+  const { colorScheme } = useTheme<AppTheme>();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(code.length, CODE_LENGTH - 1) : null;
@@ -47,7 +50,7 @@ export function CodeField({
       <TextInput
         aria-label={label}
         keyboardType="number-pad"
-        caretHidden
+        keyboardAppearance={colorScheme}
         {...inputProps}
         value={code}
         onChangeText={(text) => onChangeCode(extractCodeDigits(text))}
@@ -80,5 +83,7 @@ const useStyles = createThemedStyles((palette) => ({
     height: '100%',
     opacity: 0.02,
     color: 'transparent',
+    // The text has almost no width, so that a tap on any box puts the caret after the last digit.
+    fontSize: 1,
   },
 }));

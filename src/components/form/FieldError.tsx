@@ -1,14 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 /** Shows `message` beside its field and announces it. Renders nothing without one. */
 export function FieldError({ message }: { message: string | null | undefined }): ReactNode {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { TextInput, type TextInputProps, useTheme } from 'react-native-paper';
 
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import type { AppTheme } from '../../theme/appTheme';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BUTTON_HEIGHT, radii, spacing } from '../../theme/metrics';
 import { LIMITED_FONT_SCALE } from '../../theme/typography';
-import { usePalette } from '../../theme/usePalette';
 import { AppText } from '../AppText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error'> {
@@ -25,7 +25,7 @@ export function TextField({
   contentStyle,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const palette = usePalette();
+  const { palette, colorScheme } = useTheme<AppTheme>();
   const styles = useStyles();
   const [suffixWidth, handleSuffixLayout] = useLayoutWidth();
   const hasSuffix = suffix !== undefined;
@@ -33,6 +33,7 @@ export function TextField({
     <View>
       <TextInput
         mode="outlined"
+        keyboardAppearance={colorScheme}
         accessibilityLabel={label}
         error={hasError}
         activeOutlineColor={palette.secondary}
@@ -62,7 +63,7 @@ const useStyles = createThemedStyles((palette) => ({
     right: 0,
     bottom: 0,
     justifyContent: 'center',
-    paddingLeft: spacing.xs,
+    paddingLeft: spacing.sm,
     paddingRight: spacing.gap,
     pointerEvents: 'none',
   },

@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingBottom: spacing.gutter,
   },
   footer: {
-    gap: spacing.sm,
+    gap: spacing.gap,
     padding: spacing.gutter,
     paddingTop: spacing.sm,
     backgroundColor: palette.background,

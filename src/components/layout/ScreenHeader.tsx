@@ -46,7 +46,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant="title"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {title}

@@ -3,6 +3,7 @@ export const common = {
   wordmark: { start: 'Hitch', end: 'light' },
   back: 'Back',
   close: 'Close',
+  closeDialog: 'Close dialog',
   cancel: 'Cancel',
   save: 'Save',
   tryAgain: 'Try again',

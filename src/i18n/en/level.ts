@@ -77,8 +77,8 @@ export const level = {
     saved: 'This now counts as level.',
     title: 'Reference set',
     descriptions: {
-      hub: 'The vehicle sensor measures from your saved position',
-      phone: 'This phone measures from your saved position',
+      hub: 'For the vehicle sensor',
+      phone: 'For this phone',
     },
     clear: 'Clear',
     cleared: 'Reference cleared.',
@@ -90,17 +90,16 @@ export const level = {
     save: 'Save dimensions',
     track: {
       label: 'Track',
-      description: 'From the middle of the left tyre to the middle of the right tyre.',
+      description: 'Left tyre to right tyre, centre to centre.',
     },
     wheelbase: {
       caravan: {
         label: 'Axle to coupling',
-        description:
-          'From the middle of the wheel to the coupling. The drawbar’s loading advice uses it too.',
+        description: 'Wheel centre to coupling. The drawbar’s loading advice uses it too.',
       },
       motorhome: {
         label: 'Wheelbase',
-        description: 'From the middle of the front wheel to the middle of the rear wheel.',
+        description: 'Front wheel to rear wheel, centre to centre.',
       },
     },
   },

@@ -68,7 +68,7 @@ export const pairing = {
       },
       scanFailed: {
         title: 'The search did not work',
-        message: 'Turn Bluetooth off and on, then search again.',
+        message: 'Turn Bluetooth off and on, then search\u00A0again.',
       },
     },
   },
@@ -118,7 +118,7 @@ export const pairing = {
     reasonsTitle: 'You will hear about',
     reasons: {
       gasLeak: 'A gas leak',
-      opening: 'A door or window opened in guard mode',
+      opening: 'A guarded door or window opening',
       drawbar: 'Load, tyres or tanks past their limits',
     },
   },

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createGasLeakFrame } from '../../../dev/harness/frames';
 import { setDatabaseReadOnly } from '../../../dev/harness/phoneDatabase';
@@ -95,6 +96,17 @@ it('removes the gas banner once the sensor reports no leak', async () => {
   await sendFrame(createGasLeakFrame('ok'));
 
   expect(queryGasBanner('Willow')).not.toBeOnTheScreen();
+});
+
+it('announces a gas leak once to a screen reader while several screens are mounted', async () => {
+  const { sendFrame } = await renderOverview();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await sendFrame(createGasLeakFrame('leak'));
+
+  expect(announce.mock.calls).toEqual([
+    [expect.stringMatching(/^Gas leak in Willow\. Get everyone out/)],
+  ]);
 });
 
 describe('a gas leak while database writes fail', () => {

@@ -9,6 +9,7 @@ import { IconDisc } from '../../components/IconDisc';
 import { SENSOR_ICONS } from '../../components/sensorIcons';
 import { StatusPill } from '../../components/StatusPill';
 import type { AlertEvent } from '../../domain/alertEvent';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../hooks/useServices';
 import { useFormatter } from '../../hooks/useStores';
 import { describeAlert } from '../../i18n/describeAlert';
@@ -20,6 +21,7 @@ export function AlertCard({ event }: { event: AlertEvent }): ReactNode {
   const { t } = useTranslation();
   const { alerts } = useServices();
   const formatter = useFormatter();
+  const hasLargeText = useHasLargeText();
   const { title, body } = describeAlert(event, formatter);
   const time = formatter.formatTime(event.raisedAt);
   const severity = t(`sensors.statuses.${event.severity}`);
@@ -35,11 +37,13 @@ export function AlertCard({ event }: { event: AlertEvent }): ReactNode {
       onPress={isNew ? () => alerts.acknowledgeAlert(event.vehicleId, event.id) : undefined}
       style={styles.card}
     >
-      <IconDisc
-        icon={SENSOR_ICONS[event.sensorKind]}
-        color={isNew ? event.severity : 'onSurfaceVariant'}
-        size={38}
-      />
+      {!hasLargeText && (
+        <IconDisc
+          icon={SENSOR_ICONS[event.sensorKind]}
+          color={isNew ? event.severity : 'onSurfaceVariant'}
+          size={38}
+        />
+      )}
       <View style={styles.content}>
         <View style={styles.titleRow}>
           <AppText variant="bodyStrong" style={styles.title}>

@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { AppDialog } from '../../components/AppDialog';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../hooks/useServices';
+import { useSessionState } from '../../hooks/useStores';
 import { AddPasskeyRow } from './AddPasskeyRow';
 import { DeleteDataDialog } from './DeleteDataDialog';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
-  const { account, stores } = useServices();
-  const user = useStore(stores.session, ({ session }) => session?.user);
+  const { account } = useServices();
+  const user = useSessionState('session')?.user;
   const [openDialog, setOpenDialog] = useState<'signOut' | 'deleteData' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   if (!user) return null;

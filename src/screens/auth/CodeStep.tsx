@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
@@ -46,6 +46,7 @@ export function CodeStep({ route, navigation }: SignInStepProps<'Code'>): ReactN
   function handleCodeResent(): void {
     setCode('');
     setHasResentCode(true);
+    AccessibilityInfo.announceForAccessibility(t('auth.code.resent'));
     errors.clearErrors();
   }
 
@@ -83,12 +84,7 @@ export function CodeStep({ route, navigation }: SignInStepProps<'Code'>): ReactN
       <FieldError message={errors.fieldError} />
       {errors.requestFailure && <FailureNotice failure={errors.requestFailure} />}
       {!errors.fieldError && !errors.requestFailure && (
-        <AppText
-          aria-live="polite"
-          variant="detail"
-          color={hasResentCode ? 'normal' : 'onSurfaceVariant'}
-          isCentered
-        >
+        <AppText variant="detail" color={hasResentCode ? 'normal' : 'onSurfaceVariant'} isCentered>
           {t(hasResentCode ? 'auth.code.resent' : 'auth.code.hint')}
         </AppText>
       )}

@@ -10,6 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { emailSchema } from '../../domain/credentials';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
+import { useSessionState } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { EmailField } from './EmailField';
@@ -20,8 +21,8 @@ import { useSignInErrors } from './useSignInErrors';
 
 export function EmailStep({ navigation }: SignInStepProps<'Email'>): ReactNode {
   const { t } = useTranslation();
-  const { signIn, deletion, stores } = useServices();
-  const hasSessionExpired = useStore(stores.session, (state) => state.hasSessionExpired);
+  const { signIn, deletion } = useServices();
+  const hasSessionExpired = useSessionState('hasSessionExpired');
   const { completedScope } = useStore(deletion.store);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [emailText, setEmailText] = useState('');

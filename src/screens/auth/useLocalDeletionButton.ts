@@ -1,17 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import type { DialogAction } from '../../components/AppDialog';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 
-interface LocalDeletionButton {
-  variant: 'secondary';
-  label: string;
-  isPending: boolean;
-  onPress: () => void;
-}
-
 /** Returns the dialog action "Delete from this phone only". */
-export function useLocalDeletionButton(userId: string): LocalDeletionButton {
+export function useLocalDeletionButton(userId: string): DialogAction {
   const { t } = useTranslation();
   const { deletion } = useServices();
   const { run, isPending } = useAsyncAction(

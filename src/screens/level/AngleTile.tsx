@@ -104,7 +104,7 @@ export const AngleTile = memo(function AngleTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexShrink: 1, paddingVertical: 10, paddingHorizontal: spacing.gap },
-  valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  valueRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   value: { minWidth: 56 },
   illustration: {
     flex: 1,

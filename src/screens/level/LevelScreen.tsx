@@ -4,11 +4,11 @@ import { BluetoothNotice } from '../../components/BluetoothNotice';
 import { Screen } from '../../components/layout/Screen';
 import { applyReference } from '../../domain/level';
 import type { LiveVehicle } from '../../domain/vehicle';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import { LevelContent } from './LevelContent';
 import { LevelHeader } from './LevelHeader';
 import { ReferenceControls } from './ReferenceControls';
-import { useIsVisible } from './useIsVisible';
 import { useLevelHaptic } from './useLevelHaptic';
 import { useLevelInput } from './useLevelInput';
 

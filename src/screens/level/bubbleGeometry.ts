@@ -10,7 +10,7 @@ export const BUBBLE_RADIUS = 22;
 // The bubble rests either clear of the target ring or well across it, so that no position is ambiguous.
 const MAX_LEVEL_DISTANCE = TARGET_RADIUS - BUBBLE_RADIUS - 2;
 const MIN_TILTED_DISTANCE = TARGET_RADIUS - BUBBLE_RADIUS / 2;
-const MAX_TILTED_DISTANCE = 76;
+const MAX_TILTED_DISTANCE = 72;
 
 /** The excess tilt that moves the bubble 63 % of the way to `MAX_TILTED_DISTANCE`. */
 const SATURATION_DEGREES = 2;

@@ -4,10 +4,10 @@ import { useCallback, useState } from 'react';
 import { isStale } from '../../domain/reading';
 import type { LiveSensor } from '../../domain/sensor';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import { useServices } from '../../hooks/useServices';
 import { useFormatter } from '../../hooks/useStores';
 import type { Formatter } from '../../i18n/formatter';
-import { useIsVisible } from './useIsVisible';
 
 const MAX_CURRENT_AGE_MS = 10 * SECOND_MS;
 

@@ -1,6 +1,7 @@
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 
+import { STACK_OPTIONS } from '../../routes';
 import type { AddVehicleParamList } from './addVehicleRoutes';
 import { FormStep } from './FormStep';
 import { NotificationStep } from './NotificationStep';
@@ -9,12 +10,10 @@ import { ScanStep } from './ScanStep';
 
 const Stack = createStackNavigator<AddVehicleParamList>();
 
-const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
-
 /** Each step is a route, so that the header, Android's back button and a swipe all go back one. */
 export function AddVehicleScreen(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="PermissionStep" component={PermissionStep} />
       <Stack.Screen name="ScanStep" component={ScanStep} />
       <Stack.Screen name="FormStep" component={FormStep} />

@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { AnnouncedNotice } from '../../components/AnnouncedNotice';
 import { NoticeCard } from '../../components/NoticeCard';
 
 const SECONDS_PER_MINUTE = 60;
@@ -33,18 +33,12 @@ interface PairingFailureNoticeProps {
 
 export function PairingFailureNotice({ failure }: PairingFailureNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const title = t(`pairing.failures.${failure}.title`);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
 
   return (
-    <NoticeCard
-      isProminent
+    <AnnouncedNotice
       tone="warning"
       icon={FAILURE_ICONS[failure]}
-      title={title}
+      title={t(`pairing.failures.${failure}.title`)}
       message={t(`pairing.failures.${failure}.message`)}
     />
   );

@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../hooks/useServices';
 import type { StepProps } from './addVehicleRoutes';
 import { getPermissionName } from './getPermissionName';
@@ -18,6 +19,7 @@ import { VEHICLE_TYPES } from './VehicleTypePicker';
 export function PermissionStep({ navigation }: StepProps<'PermissionStep'>): ReactNode {
   const { t } = useTranslation();
   const { bluetooth, stores } = useServices();
+  const hasLargeText = useHasLargeText();
   const [refusal, setRefusal] = useState<'denied' | 'blocked' | null>(null);
 
   const openScanStep = useCallback(() => {
@@ -66,7 +68,7 @@ export function PermissionStep({ navigation }: StepProps<'PermissionStep'>): Rea
             accessible
             title={t(`pairing.compatibility.${type}.title`)}
             description={t(`pairing.compatibility.${type}.description`)}
-            trailing={<VehicleSideView type={type} width={88} />}
+            trailing={!hasLargeText && <VehicleSideView type={type} width={88} />}
           />
         ))}
       </ListGroup>

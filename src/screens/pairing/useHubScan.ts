@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { hasExpired, SECOND_MS } from '../../domain/time';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import { useServices } from '../../hooks/useServices';
 import { useDeviceState } from '../../hooks/useStores';
 import type { DiscoveredHub, ScanFailure } from '../../platform/HubTransport';
@@ -23,16 +23,12 @@ interface HubScan {
 
 /** Scans while Bluetooth is on and the calling screen is visible, until there is a `failure`. */
 export function useHubScan(): HubScan {
-  const { bluetooth, appLifecycle } = useServices();
-  const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(
-    appLifecycle.watchForeground,
-    appLifecycle.isForeground,
-  );
+  const { bluetooth } = useServices();
+  const isVisible = useIsVisible();
   const isBluetoothOn = useDeviceState('bluetoothState') === 'on';
   const [hubs, setHubs] = useState<DiscoveredHub[]>([]);
   const [failure, setFailure] = useState<HubScanFailure | null>(null);
-  const isScanning = isFocused && isForeground && isBluetoothOn && failure === null;
+  const isScanning = isVisible && isBluetoothOn && failure === null;
   const hasHubs = hubs.length > 0;
 
   useEffect(() => {

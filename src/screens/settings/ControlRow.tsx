@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/metrics';
 
 interface ControlRowProps {
@@ -13,10 +14,12 @@ interface ControlRowProps {
 }
 
 export function ControlRow({ icon, title, children }: ControlRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.row}>
       <View style={styles.label}>
-        <Icon name={icon} />
+        {!hasLargeText && <Icon name={icon} />}
         <AppText variant="bodyMedium" style={styles.title}>
           {title}
         </AppText>

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { DialogContent } from '../../components/AppDialog';
 import { NicknameField } from '../../components/form/NicknameField';
@@ -23,8 +22,6 @@ export function RenameVehicleDialog({ vehicle, onDismiss }: RenameVehicleDialogP
     setHasSubmitted(true);
     const nickname = parseNickname(text);
     if (nickname === null) return;
-    // The keyboard would cover the snackbar of a failed save.
-    Keyboard.dismiss();
     await vehicles.updateVehicle(vehicle.id, { nickname });
     onDismiss();
   }

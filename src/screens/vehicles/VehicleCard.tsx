@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -8,11 +8,11 @@ import { VehicleSideView } from '../../components/illustrations/VehicleSideView'
 import { LiveIndicator } from '../../components/LiveIndicator';
 import { StatusPill } from '../../components/StatusPill';
 import type { LiveVehicle } from '../../domain/vehicle';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useAlertSelection, useFormatter, useSensorSelection } from '../../hooks/useStores';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing, TOUCH_TARGET_SIZE } from '../../theme/metrics';
-import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { VEHICLE_ACTIONS, type VehicleActionName } from './vehicleActions';
 import { describeLastUpdate, summarizeAlerts, summarizeSensors } from './vehicleSummary';
 
@@ -29,7 +29,7 @@ export function VehicleCard({ vehicle, onPress, onAction }: VehicleCardProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const hasLargeText = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const [illustrationWidth, handleIllustrationLayout] = useLayoutWidth();
   const isConnected = vehicle.connection === 'connected';
   const alertEvents = useAlertSelection(vehicle.id, (events) => events);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Portal } from 'react-native-paper';
 
-import { NoticeCard } from '../../components/NoticeCard';
+import { CodeRequiredNotice } from '../../components/CodeRequiredNotice';
 import type { LiveVehicle } from '../../domain/vehicle';
 import { RemoveVehicleDialog } from './RemoveVehicleDialog';
 import { RenameVehicleDialog } from './RenameVehicleDialog';
@@ -52,13 +52,9 @@ export function VehicleListItem({ vehicle }: { vehicle: LiveVehicle }): ReactNod
         </View>
       </Swipeable>
       {vehicle.isCodeRequired && (
-        <NoticeCard
-          isProminent
-          tone="warning"
-          icon="key-alert"
+        <CodeRequiredNotice
+          vehicleId={vehicleId}
           title={t('vehicles.codeRequired', { nickname })}
-          message={t('connection.codeRequired.message')}
-          onPress={() => navigation.navigate('PairingCode', { vehicleId })}
         />
       )}
       {activeAction === 'rename' && (

@@ -38,6 +38,8 @@ export function VehicleMenu({ nickname, onAction }: VehicleMenuProps): ReactNode
       visible
       anchor={button}
       anchorPosition="bottom"
+      // In an edge-to-edge window the anchor's position already includes Android's status bar.
+      statusBarHeight={0}
       overlayAccessibilityLabel={t('vehicles.closeMenu')}
       onDismiss={() => setIsOpen(false)}
       contentStyle={styles.menu}

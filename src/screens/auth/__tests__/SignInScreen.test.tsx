@@ -104,7 +104,7 @@ describe('the code step', () => {
 
     await pressButton('Sign in');
 
-    expectText('Enter all 6 digits');
+    expectText('Enter all 6 digits.');
     expect(api.getRequests('POST /auth/verify')).toEqual([]);
   });
 

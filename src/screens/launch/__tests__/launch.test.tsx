@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 
 import { createGasLeakFrame } from '../../../../dev/harness/frames';
 import { CARAVAN_HUB } from '../../../../dev/simulator/simulatedHubs';
@@ -9,15 +10,25 @@ import {
   renderApp,
   renderOverview,
 } from '../../../__tests__/renderApp';
+import { darkPalette, lightPalette } from '../../../theme/palettes';
 
-it('shows the splash screen while the database opens', async () => {
-  const { phone } = await createPhone();
-  phone.dependencies.openDatabase = () => new Promise(() => {});
+it.each([
+  ['light', lightPalette],
+  ['dark', darkPalette],
+])(
+  'continues the %s native splash screen while the database opens',
+  async (systemScheme, expectedPalette) => {
+    jest.mocked(useColorScheme).mockReturnValue(systemScheme);
+    const { phone } = await createPhone();
+    phone.dependencies.openDatabase = () => new Promise(() => {});
 
-  await renderApp(phone);
+    await renderApp(phone);
 
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-});
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toHaveStyle({
+      backgroundColor: expectedPalette.background,
+    });
+  },
+);
 
 describe('when the database cannot be opened', () => {
   async function renderFailedLaunch() {

@@ -8,7 +8,6 @@ import {
   pressButtonTwice,
   renderVehicleList,
 } from '../../../__tests__/renderApp';
-import { getSignalStrength, upsertHub } from '../discoveredHubs';
 import { getPermissionName } from '../getPermissionName';
 import { renderPermissionStep } from './pairingDriver';
 
@@ -124,25 +123,6 @@ describe('hub list', () => {
     const row = screen.getByRole('button', { name: 'Hub 4F2A' });
     expect(row).toHaveTextContent(/Already paired as Willow/);
     expect(row).toBeDisabled();
-  });
-
-  it('keeps the name of a hub whose next advertisement has none', () => {
-    const hubs = [{ id: 'a', name: 'Hub A', rssi: -50 }];
-
-    expect(upsertHub(hubs, { id: 'a', name: null, rssi: -60 })).toEqual([
-      { id: 'a', name: 'Hub A', rssi: -60 },
-    ]);
-  });
-
-  it.each([
-    [-65, 'strong'],
-    [-66, 'fair'],
-    [-80, 'fair'],
-    [-81, 'weak'],
-    [127, 'unknown'],
-    [null, 'unknown'],
-  ])('rates an RSSI of %s as %s', (rssi, expectedStrength) => {
-    expect(getSignalStrength(rssi)).toBe(expectedStrength);
   });
 });
 

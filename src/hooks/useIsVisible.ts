@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 
-import { useServices } from '../../hooks/useServices';
+import { useServices } from './useServices';
 
 /** Returns whether the calling screen is focused and the app is in the foreground. */
 export function useIsVisible(): boolean {
