@@ -29,6 +29,50 @@ const SHAPES = {
   },
 };
 
+/** Everything but the stripe, so that a change of status renders only the stripe. */
+const VehicleBody = memo(function VehicleBody({ type }: { type: VehicleType }): ReactNode {
+  const palette = usePalette();
+  const shape = SHAPES[type];
+  return (
+    <G
+      stroke={palette.onSurfaceVariant}
+      strokeWidth={2}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      fill="none"
+    >
+      {type === 'caravan' && (
+        <>
+          <Path d="M52 84H14l-4-3H4M30 72v20M26 72h8" />
+          <Circle cx={30} cy={96} r={5} />
+        </>
+      )}
+      <Path d={shape.body} fill={palette.surfaceVariant} />
+      <G strokeWidth={1.5}>
+        <Path d={shape.frontWindow} fill={palette.background} />
+        <Rect
+          x={shape.sideWindowX}
+          y={30}
+          width={58}
+          height={22}
+          rx={5}
+          fill={palette.background}
+        />
+        <Rect x={shape.doorX} y={29} width={24} height={57} rx={5} />
+        <Rect x={shape.doorX + 6} y={35} width={12} height={17} rx={3} fill={palette.background} />
+        <Path d={shape.roofVent} />
+      </G>
+      {shape.wheelXs.map((x) => (
+        <G key={x}>
+          <Path d={`M${x - 17} 88a17 17 0 0 1 34 0z`} fill={palette.background} stroke="none" />
+          <Circle cx={x} cy={88} r={13} fill={palette.surface} />
+          <Circle cx={x} cy={88} r={4.5} fill={palette.onSurfaceVariant} stroke="none" />
+        </G>
+      ))}
+    </G>
+  );
+});
+
 interface VehicleSideViewProps {
   type: VehicleType;
   width: number;
@@ -42,7 +86,6 @@ export const VehicleSideView = memo(function VehicleSideView({
   stripeColor = 'secondary',
 }: VehicleSideViewProps): ReactNode {
   const palette = usePalette();
-  const shape = SHAPES[type];
   return (
     <Svg
       aria-hidden
@@ -50,50 +93,13 @@ export const VehicleSideView = memo(function VehicleSideView({
       height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
       viewBox={`0 8 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
     >
-      <G
-        stroke={palette.onSurfaceVariant}
-        strokeWidth={2}
+      <VehicleBody type={type} />
+      <Path
+        d={SHAPES[type].stripe}
+        stroke={palette[stripeColor]}
+        strokeWidth={3}
         strokeLinecap="round"
-        strokeLinejoin="round"
-        fill="none"
-      >
-        {type === 'caravan' && (
-          <>
-            <Path d="M52 84H14l-4-3H4M30 72v20M26 72h8" />
-            <Circle cx={30} cy={96} r={5} />
-          </>
-        )}
-        <Path d={shape.body} fill={palette.surfaceVariant} />
-        <Path d={shape.stripe} stroke={palette[stripeColor]} strokeWidth={3} />
-        <G strokeWidth={1.5}>
-          <Path d={shape.frontWindow} fill={palette.background} />
-          <Rect
-            x={shape.sideWindowX}
-            y={30}
-            width={58}
-            height={22}
-            rx={5}
-            fill={palette.background}
-          />
-          <Rect x={shape.doorX} y={29} width={24} height={57} rx={5} />
-          <Rect
-            x={shape.doorX + 6}
-            y={35}
-            width={12}
-            height={17}
-            rx={3}
-            fill={palette.background}
-          />
-          <Path d={shape.roofVent} />
-        </G>
-        {shape.wheelXs.map((x) => (
-          <G key={x}>
-            <Path d={`M${x - 17} 88a17 17 0 0 1 34 0z`} fill={palette.background} stroke="none" />
-            <Circle cx={x} cy={88} r={13} fill={palette.surface} />
-            <Circle cx={x} cy={88} r={4.5} fill={palette.onSurfaceVariant} stroke="none" />
-          </G>
-        ))}
-      </G>
+      />
     </Svg>
   );
 });
