@@ -10,10 +10,13 @@ const ZONES = [
   ['no-load', 0, 'No load'],
 ];
 
+const waitForChart = (app) => expect(app.getText(/^Highest$/)).toBeVisible();
+
 async function openDrawbar(app) {
   await app.launchApp();
   await app.openVehicle();
   await app.pressButton(/^Drawbar load,/);
+  await waitForChart(app);
 }
 
 for (const [name, loadKg, label] of ZONES) {
@@ -23,6 +26,7 @@ for (const [name, loadKg, label] of ZONES) {
     await app.sendFrame(createDrawbarFrame(loadKg));
     await app.captureScreen(`drawbar-tile-${name}`, { maxExtraHeight: 0 });
     await app.pressButton(/^Drawbar load,/);
+    await waitForChart(app);
     await expect(app.getText(label)).toBeVisible();
     await app.captureScreen(`drawbar-detail-${name}`);
   });
@@ -35,6 +39,7 @@ test('drawbar: history and readings', async ({ app, page }) => {
   await app.captureScreen('drawbar-history-cursor', { maxExtraHeight: 0 });
   await page.mouse.up();
   await page.getByRole('radio', { name: '7 d' }).click();
+  await expect(page.getByRole('img', { name: 'Chart of the last 7 days' })).toBeVisible();
   await app.captureScreen('drawbar-history-week');
   await app.sendFrame(createDrawbarFrame(104));
   await app.pressButton('All readings');
@@ -54,6 +59,7 @@ test('drawbar: stale', async ({ app, page }) => {
   await openDrawbar(app);
   await app.stopHub();
   await page.clock.fastForward('11:00');
+  await expect(app.getButton('Remove sensor')).toBeVisible();
   await app.captureScreen('drawbar-detail-stale');
   await app.pressButton('Remove sensor');
   await app.captureScreen('drawbar-remove-sensor', { maxExtraHeight: 0 });
@@ -85,6 +91,7 @@ test('drawbar: small phone', async ({ app }) => {
   await app.openVehicle();
   await app.sendFrame(createDrawbarFrame(100.4));
   await app.pressButton(/^Drawbar load,/);
+  await waitForChart(app);
   await app.captureScreen('drawbar-detail-small');
   await app.pressButton('Edit limits');
   await app.fillField('Maximum', '112,5');

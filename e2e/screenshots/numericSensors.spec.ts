@@ -1,6 +1,6 @@
 import { createHvacFrame, createValueFrame } from '../../dev/harness/frames';
-import { CARAVAN_HUB } from '../../dev/simulator/simulatedHubs';
 import { expect, test } from '../support/fixtures';
+import { makeSensorsStale } from '../support/sensorSetup';
 
 const SENSORS = [
   {
@@ -126,11 +126,7 @@ test('hvac: tiles in a vehicle with no interior sensor', async ({ app, page }) =
   await app.launchApp();
   await app.openVehicle();
   await app.sendFrame(createHvacFrame('ac', 'off'));
-  await page.evaluate(
-    (hubId) => globalThis.hubSimulator.stopSensor(hubId, 'interiorTemp'),
-    CARAVAN_HUB.id,
-  );
-  await page.clock.fastForward('11:00');
+  await makeSensorsStale(page, ['interiorTemp']);
   await app.pressButton(/^Interior,/);
   await app.pressButton('Remove sensor');
   await app.pressButton('Remove');

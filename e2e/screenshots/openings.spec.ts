@@ -26,6 +26,6 @@ test('openings: small phone', async ({ app }) => {
   await app.launchSmallPhone();
   await app.openVehicle('Blue Van');
   await app.pressButton(/^Doors & windows,/);
-  await expect(app.getText(/^Closed since/)).toHaveCount(3);
+  await expect(app.getText(/closed since/i)).toHaveCount(3);
   await app.captureScreen('openings-detail-small');
 });

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 
-interface StatRowProps {
-  stats: { label: string; value: string }[];
+export interface Stat {
+  label: string;
+  value: string;
 }
 
 /** Labelled figures side by side, such as the lowest and the highest reading. */
-export function StatRow({ stats }: StatRowProps): ReactNode {
+export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
   return (
     <View style={styles.row}>
       {stats.map(({ label, value }) => (
@@ -27,6 +28,12 @@ export function StatRow({ stats }: StatRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, rowGap: spacing.sm },
-  stat: { flexGrow: 1, minWidth: '29%', gap: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.xs,
+    rowGap: spacing.sm,
+  },
+  stat: { flexShrink: 1, minWidth: '30%', gap: 2 },
 });

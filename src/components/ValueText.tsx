@@ -6,6 +6,8 @@ import { TONE_COLORS, type Tone } from '../theme/tones';
 import { fontFamilies, LIMITED_FONT_SCALE, type TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
 
+const THIN_SPACE = '\u2009';
+
 interface ValueTextProps {
   number: string;
   unit: string;
@@ -28,7 +30,7 @@ export const ValueText = memo(function ValueText({
       maxFontSizeMultiplier={LIMITED_FONT_SCALE}
     >
       {number}
-      <Text style={styles.unit}>{` ${unit}`}</Text>
+      <Text style={styles.unit}>{THIN_SPACE + unit}</Text>
     </AppText>
   );
 });

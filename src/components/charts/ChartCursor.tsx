@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 
 import type { HistoryBucket } from '../../domain/history';
@@ -12,35 +11,35 @@ import { findBucketAtX, PLOT_INSETS, type Plot } from './plotGeometry';
 interface ChartCursorProps {
   plot: Plot;
   buckets: HistoryBucket[];
-  formatValue: (value: number) => string;
+  /** Returns the values of a bucket as text. */
+  formatBucket: (bucket: HistoryBucket) => string;
 }
 
 /** Covers a chart, and shows the time and value under the finger. */
-export function ChartCursor({ plot, buckets, formatValue }: ChartCursorProps): ReactNode {
-  const { t } = useTranslation();
+export function ChartCursor({ plot, buckets, formatBucket }: ChartCursorProps): ReactNode {
   const formatter = useFormatter();
   const styles = useStyles();
   const [touchX, setTouchX] = useState<number | null>(null);
-  const bucket = touchX === null ? undefined : findBucketAtX(buckets, plot, touchX);
+  const touchedBucket = touchX === null ? undefined : findBucketAtX(buckets, plot, touchX);
 
   const moveCursor = ({ nativeEvent }: GestureResponderEvent): void =>
     setTouchX(nativeEvent.locationX);
   const hideCursor = (): void => setTouchX(null);
 
-  function renderCursor({ endAt, min, max }: HistoryBucket): ReactNode {
+  function renderCursor(bucket: HistoryBucket): ReactNode {
+    const { endAt, max } = bucket;
     const x = plot.getX(endAt);
     const isInLeftHalf = x < (plot.left + plot.right) / 2;
     const labelPosition = isInLeftHalf
       ? { left: x }
       : { right: plot.right + PLOT_INSETS.right - x };
-    const range = { min: formatValue(min), max: formatValue(max) };
     return (
       <>
         <View style={[styles.line, { left: x }]} />
         <View style={[styles.dot, { left: x, top: plot.getY(max) }]} />
         <View style={[styles.label, labelPosition]}>
           <AppText variant="labelStrong" allowFontScaling={false}>
-            {range.min === range.max ? range.max : t('common.range', range)}
+            {formatBucket(bucket)}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant" allowFontScaling={false}>
             {formatter.formatTimestamp(endAt)}
@@ -59,7 +58,7 @@ export function ChartCursor({ plot, buckets, formatValue }: ChartCursorProps): R
       onResponderTerminate={hideCursor}
       style={styles.overlay}
     >
-      {bucket && renderCursor(bucket)}
+      {touchedBucket && renderCursor(touchedBucket)}
     </View>
   );
 }

@@ -13,7 +13,10 @@ import { useHistoryQuery } from '../../hooks/useHistoryQuery';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from '../AppText';
 import { HistoryChart } from './HistoryChart';
-import { HistoryFrame, HistoryPlaceholder } from './HistoryFrame';
+import { HistoryFrame } from './HistoryFrame';
+import { HistoryPlaceholder } from './HistoryPlaceholder';
+
+const CONTENT_HEIGHT = 207;
 
 interface HistoryCardProps {
   sensor: LiveSensor;
@@ -22,16 +25,14 @@ interface HistoryCardProps {
   criticalLimitLabel?: string;
 }
 
-/** A numeric sensor's stored history, up to its live value. */
-export function HistoryCard({
+function HistoryContent({
   sensor,
   field = 'value',
-  title,
   criticalLimitLabel,
-}: HistoryCardProps): ReactNode {
+  period,
+}: HistoryCardProps & { period: HistoryPeriod }): ReactNode {
   const { t } = useTranslation();
   const { history, sensors } = useServices();
-  const [period, setPeriod] = useState<HistoryPeriod>('day');
   const { vehicleId, id } = sensor;
   const result = useHistoryQuery(
     period,
@@ -40,41 +41,41 @@ export function HistoryCard({
       [history, vehicleId, id, field],
     ),
   );
-
-  function renderContent(): ReactNode {
-    if (result.status !== 'ready') return <HistoryPlaceholder reason={result.status} />;
-
-    const { buckets, span } = appendLatestReading(
-      result.data,
-      result.span,
-      sensors.getLatestReading(sensor),
-      field,
-    );
-    if (!buckets[0]) return <HistoryPlaceholder reason="empty" />;
-
-    const hasJustStarted = span.endAt - buckets[0].startAt < MAX_READING_INTERVAL_MS;
-    return (
-      <>
-        <HistoryChart
-          sensor={sensor}
-          field={field}
-          buckets={buckets}
-          span={span}
-          period={result.period}
-          criticalLimitLabel={criticalLimitLabel}
-        />
-        {hasJustStarted && (
-          <AppText variant="caption" color="onSurfaceVariant" isCentered>
-            {t('history.justStarted')}
-          </AppText>
-        )}
-      </>
-    );
+  if (result.status !== 'ready') {
+    return <HistoryPlaceholder reason={result.status} minHeight={CONTENT_HEIGHT} />;
   }
 
+  const latestReading = sensors.getLatestReading(sensor);
+  const { buckets, span } = appendLatestReading(result.data, result.span, latestReading, field);
+  if (!buckets[0]) return <HistoryPlaceholder reason="empty" minHeight={CONTENT_HEIGHT} />;
+
+  const hasJustStarted = span.endAt - buckets[0].startAt < MAX_READING_INTERVAL_MS;
   return (
-    <HistoryFrame title={title} period={period} onChangePeriod={setPeriod}>
-      {renderContent()}
+    <>
+      <HistoryChart
+        sensor={sensor}
+        field={field}
+        buckets={buckets}
+        span={span}
+        period={result.period}
+        criticalLimitLabel={criticalLimitLabel}
+      />
+      {hasJustStarted && (
+        <AppText variant="caption" color="onSurfaceVariant" isCentered>
+          {t('history.justStarted')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+/** A numeric sensor's stored history, up to its live value. */
+export function HistoryCard(props: HistoryCardProps): ReactNode {
+  const [period, setPeriod] = useState<HistoryPeriod>('day');
+  return (
+    <HistoryFrame title={props.title} period={period} onChangePeriod={setPeriod}>
+      {/* Another sensor keeps the period, and never shows the previous sensor's readings. */}
+      <HistoryContent key={props.sensor.id} {...props} period={period} />
     </HistoryFrame>
   );
 }

@@ -73,8 +73,14 @@ export function HistoryChart({
   const lines = calculateLines(buckets, plot);
   const latestPoint = lines.at(-1)?.at(-1);
 
+  const formatNumber = (value: number): string =>
+    formatter.formatReadingNumber({ ...sensor, [field]: value }, field);
   const formatValue = (value: number): string =>
-    formatter.formatReading({ ...sensor, [field]: value }, field);
+    formatter.appendUnit(formatNumber(value), quantity);
+  const formatBucket = ({ min, max }: HistoryBucket): string =>
+    formatNumber(min) === formatNumber(max)
+      ? formatValue(max)
+      : t('history.range', { min: formatNumber(min), max: formatValue(max) });
 
   return (
     <View style={styles.container}>
@@ -108,7 +114,7 @@ export function HistoryChart({
               )}
             </Svg>
           )}
-          <ChartCursor plot={plot} buckets={buckets} formatValue={formatValue} />
+          <ChartCursor plot={plot} buckets={buckets} formatBucket={formatBucket} />
         </View>
         <View style={styles.timeAxis}>
           <TimeAxis span={span} period={period} />

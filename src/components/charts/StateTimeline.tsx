@@ -10,11 +10,11 @@ import { spacing } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palettes';
 import { usePalette } from '../../theme/usePalette';
 import { AppText } from '../AppText';
-import { calculateTimelineBar } from './timelineGeometry';
+import { calculateTimelineBar, createRoundedRectPath } from './timelineGeometry';
 
 const SWATCH_SIZE = 12;
 
-type TimelineKind = 'opening' | 'gasLeak' | 'hvac';
+export type TimelineKind = 'opening' | 'gasLeak' | 'hvac';
 
 /** In drawing order, so that the resting state never covers a short episode. */
 const STATE_LAYERS: Record<TimelineKind, { state: SensorState; color: ColorName }[]> = {
@@ -56,11 +56,11 @@ export function StateTimeline({ kind, intervals, span, height }: StateTimelinePr
   const [width, handleLayout] = useLayoutWidth();
 
   function createBarsPath(state: SensorState, barHeight: number): string {
-    const top = (height - barHeight) / 2;
+    const y = (height - barHeight) / 2;
     return intervals
       .filter((interval) => interval.state === state)
       .map((interval) => calculateTimelineBar(interval, span, width))
-      .map((bar) => `M${bar.x} ${top}h${bar.width}v${barHeight}H${bar.x}z`)
+      .map((bar) => createRoundedRectPath({ ...bar, y, height: barHeight }))
       .join('');
   }
 

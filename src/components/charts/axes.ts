@@ -32,21 +32,24 @@ export function calculateValueAxis(values: number[]): ValueAxis {
 }
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const TICK_INTERVAL_MINUTES: Record<HistoryPeriod, number> = {
-  hour: 15,
-  day: 6 * 60,
-  week: 24 * 60,
+
+/** A week's ticks are at noon, which centres each weekday's label on its day. */
+const TICK_MINUTES: Record<HistoryPeriod, { interval: number; offset: number }> = {
+  hour: { interval: 15, offset: 0 },
+  day: { interval: 6 * 60, offset: 0 },
+  week: { interval: 24 * 60, offset: 12 * 60 },
 };
 
 /** Returns the round local times in `span`. Across a daylight-saving change they are unevenly spaced. */
 export function calculateTimeTicks({ startAt, endAt }: TimeSpan, period: HistoryPeriod): number[] {
+  const { interval, offset } = TICK_MINUTES[period];
   const ticks: number[] = [];
   // Every time zone's offset is a multiple of a quarter hour.
   const firstTimestamp = Math.ceil(startAt / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
   for (let timestamp = firstTimestamp; timestamp <= endAt; timestamp += QUARTER_HOUR_MS) {
     const date = new Date(timestamp);
     const minuteOfDay = date.getHours() * 60 + date.getMinutes();
-    if (minuteOfDay % TICK_INTERVAL_MINUTES[period] === 0) ticks.push(timestamp);
+    if (minuteOfDay % interval === offset) ticks.push(timestamp);
   }
   return ticks;
 }

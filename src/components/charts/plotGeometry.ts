@@ -4,7 +4,7 @@ import { calculateScaleFraction } from '../../domain/zones';
 import { calculateTimeFraction } from './axes';
 
 export const PLOT_HEIGHT = 140;
-export const PLOT_INSETS = { left: 32, right: 6, top: 8, bottom: 8 };
+export const PLOT_INSETS = { left: 34, right: 6, top: 8, bottom: 8 };
 
 /** Maps times and values to the coordinates of a chart. */
 export interface Plot {

@@ -19,6 +19,7 @@ import {
   createTicksPath,
   DIAL_HEIGHT,
   DIAL_WIDTH,
+  getLabelAnchor,
 } from './dialGeometry';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -26,7 +27,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const TRACK_RADIUS = 100;
 const ZONE_RADIUS = 117;
-const LABEL_RADIUS = 135;
+const LABEL_RADIUS = 130;
 const ZONE_GAP_FRACTION = 0.006;
 const TRACK_LENGTH = calculateSweepLength(TRACK_RADIUS);
 const TRACK_PATH = createArcPath(0, 1, TRACK_RADIUS);
@@ -88,7 +89,7 @@ export function Dial({ sensor, scale }: DialProps): ReactNode {
               <SvgText
                 x={label.x}
                 y={label.y + 4}
-                textAnchor="middle"
+                textAnchor={getLabelAnchor(startFraction)}
                 fontFamily={fontFamilies.medium}
                 fontSize={12}
                 fill={palette.onSurfaceVariant}

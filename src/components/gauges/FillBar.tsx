@@ -32,5 +32,5 @@ export function FillBar({ percent, tone, orientation }: FillBarProps): ReactNode
 const useStyles = createThemedStyles((palette) => ({
   track: { overflow: 'hidden', backgroundColor: palette.outline },
   horizontal: { flexDirection: 'row', height: 8, borderRadius: 4 },
-  vertical: { justifyContent: 'flex-end', width: 18, height: 64, borderRadius: 7 },
+  vertical: { justifyContent: 'flex-end', width: '18%', maxWidth: 18, height: 64, borderRadius: 7 },
 }));

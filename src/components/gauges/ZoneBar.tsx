@@ -1,61 +1,68 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Limit } from '../../domain/limits';
-import type { Range } from '../../domain/numberField';
+import { findExceededLimit } from '../../domain/limits';
+import { clampToRange, isInRange, type Range } from '../../domain/numberField';
+import type { LiveSensor } from '../../domain/sensor';
 import { calculateScaleFraction, calculateZones } from '../../domain/zones';
 import { useEasedValue } from '../../hooks/useEasedValue';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { TONE_COLORS, type Tone } from '../../theme/tones';
+import { getSensorTone, TONE_COLORS, type Tone } from '../../theme/tones';
 import { usePalette } from '../../theme/usePalette';
 
-interface ZoneSegmentsProps extends Range {
-  limits: Limit[];
+interface ZoneSegmentProps {
+  widthPercent: number;
   tone: Tone;
+  isActive: boolean;
 }
 
-const ZoneSegments = memo(function ZoneSegments({
-  limits,
+const ZoneSegment = memo(function ZoneSegment({
+  widthPercent,
   tone,
-  ...scale
-}: ZoneSegmentsProps): ReactNode {
-  const palette = usePalette();
-  const styles = useStyles();
-  return calculateZones(limits, scale).map(({ min, max, status }) => {
-    const backgroundColor = palette[TONE_COLORS[tone === 'neutral' ? tone : status].graphic];
-    return (
-      <View key={min} style={{ flex: (100 * (max - min)) / (scale.max - scale.min) }}>
-        <View style={[styles.segment, status !== tone && styles.inactive, { backgroundColor }]} />
-      </View>
-    );
-  });
+  isActive,
+}: ZoneSegmentProps): ReactNode {
+  const backgroundColor = usePalette()[TONE_COLORS[tone].graphic];
+  return (
+    <View style={{ width: `${widthPercent}%` }}>
+      <View style={[styles.segment, !isActive && styles.inactive, { backgroundColor }]} />
+    </View>
+  );
 });
 
 interface ZoneBarProps {
-  value: number;
-  limits: Limit[];
+  sensor: LiveSensor;
   scale: Range;
-  tone: Tone;
 }
 
-/** A bar of the zones that `limits` define, with a marker at `value`. */
-export function ZoneBar({ value, limits, scale, tone }: ZoneBarProps): ReactNode {
+/** A bar of the zones that a sensor's limits define, with a marker at its value. */
+export function ZoneBar({ sensor, scale }: ZoneBarProps): ReactNode {
   const palette = usePalette();
-  const styles = useStyles();
+  const { limits, isStale } = sensor;
+  const value = clampToRange(sensor.value ?? scale.min, scale);
+  const valueStatus = findExceededLimit(limits, { value, value2: null })?.status ?? 'normal';
   const fraction = useEasedValue(calculateScaleFraction(value, scale));
   const markerPosition = useAnimatedStyle(() => ({ left: `${fraction.get() * 100}%` }));
+  const markerColors = {
+    backgroundColor: isStale ? palette.onSurfaceVariant : palette.onSurface,
+    borderColor: palette[TONE_COLORS[getSensorTone(sensor)].surface],
+  };
+
   return (
     <View aria-hidden style={styles.bar}>
-      <ZoneSegments limits={limits} tone={tone} {...scale} />
-      <Animated.View
-        style={[styles.marker, { borderColor: palette[TONE_COLORS[tone].surface] }, markerPosition]}
-      />
+      {calculateZones(limits, scale).map((zone) => (
+        <ZoneSegment
+          key={zone.min}
+          widthPercent={(100 * (zone.max - zone.min)) / (scale.max - scale.min)}
+          tone={isStale ? 'neutral' : zone.status}
+          isActive={!isStale && zone.status === valueStatus && isInRange(value, zone)}
+        />
+      ))}
+      <Animated.View style={[styles.marker, markerColors, markerPosition]} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', height: 24 },
   segment: { height: 8, marginHorizontal: 1, borderRadius: 4 },
   inactive: { opacity: 0.4 },
@@ -67,6 +74,5 @@ const useStyles = createThemedStyles((palette) => ({
     marginLeft: -5,
     borderRadius: 5,
     borderWidth: 2,
-    backgroundColor: palette.onSurface,
   },
-}));
+});

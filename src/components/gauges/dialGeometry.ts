@@ -14,6 +14,12 @@ export function calculateDialPoint(fraction: number, radius: number): { x: numbe
   };
 }
 
+/** Returns the anchor that makes a label at `fraction` extend away from the arc. */
+export function getLabelAnchor(fraction: number): 'start' | 'middle' | 'end' {
+  if (fraction < 0.4) return 'end';
+  return fraction > 0.6 ? 'start' : 'middle';
+}
+
 export function calculateSweepLength(radius: number): number {
   return radius * SWEEP_RADIANS;
 }

@@ -14,7 +14,12 @@ export const climate = {
     message:
       'It has been on for 30 minutes with little effect. Check its gas or power, and that the windows are closed.',
   },
-  runTime: { title: 'Last 24 hours', total: 'On for {{hours}} h {{minutes}} min' },
+  runTime: {
+    on: 'On for',
+    off: 'Off for',
+    hours: '{{hours}} h {{minutes}} min',
+    minutes: '{{minutes}} min',
+  },
   target: {
     known: 'Target {{target}}',
     unknown: 'No target reported',
@@ -22,7 +27,7 @@ export const climate = {
     description: 'Not reported, so set it here',
     label: 'Target temperature, {{target}}',
     message:
-      'Enter the setting on your heating or air conditioning panel. Hitchlight only uses it to check that it is working.',
+      'Enter the setting on your heating or air conditioning panel. It is used only to check that the device is working.',
     save: 'Save target',
   },
 } as const;

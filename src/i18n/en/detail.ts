@@ -10,7 +10,7 @@ export const detail = {
   remove: {
     action: 'Remove sensor',
     description: 'For hardware that was replaced',
-    title: 'Remove {{name}}?',
+    title: 'Remove “{{name}}”?',
     message:
       'Its history and limits are deleted from this phone. It comes back if the hub reports it again.',
     confirm: 'Remove',

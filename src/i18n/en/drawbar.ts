@@ -19,6 +19,7 @@ export const drawbar = {
     spare: 'To spare',
     over: 'Over by',
     under: 'Under by',
+    minimum: 'Minimum',
     maximum: 'Maximum',
     ladenShare: 'Of laden weight',
   },
@@ -30,8 +31,7 @@ export const drawbar = {
   advice: {
     moveCargo: 'Move at least {{mass}}',
     towardsAxle: 'From the front, {{distance}} towards the axle. Stow it low.',
-    forward:
-      'A light drawbar can make the caravan sway. Move it {{distance}} forward and stow it low.',
+    forward: 'Forward by {{distance}}, and stow it low. A light drawbar can cause sway.',
     tailHeavy:
       'The caravan can sway out of control. Move at least {{mass}} forward by {{distance}}.',
     estimate: 'An estimate for one axle. Check the reading afterwards.',
@@ -41,7 +41,7 @@ export const drawbar = {
     },
     noLoad: {
       title: 'Nothing is resting on the sensor',
-      message: 'Raise the corner steadies. See how to measure.',
+      message: 'See how to measure the load.',
     },
     noLadenWeight: {
       title: 'What suits your caravan?',
@@ -96,11 +96,11 @@ export const drawbar = {
     },
     steadies: {
       title: 'Raise the corner steadies',
-      description: 'They carry part of the load while they touch the ground.',
+      description: 'On the ground, they carry part of the load.',
     },
     people: {
       title: 'Have nobody inside',
-      description: 'Pack as you will travel, then step out and read the load.',
+      description: 'Pack for the road, step out and read the load.',
     },
   },
 } as const;

@@ -8,9 +8,10 @@ export const history = {
     week: 'Chart of the last 7 days',
   },
   noData: 'No data',
+  range: '{{min}} to {{max}}',
   lowest: 'Lowest',
   highest: 'Highest',
-  justStarted: 'No history yet. It builds up while this phone is connected.',
+  justStarted: 'No history yet. It builds up while connected.',
   empty: {
     title: 'No readings in this period',
     message: 'History is recorded while this phone is connected, and kept for 7 days.',

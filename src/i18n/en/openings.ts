@@ -9,7 +9,7 @@ export const openings = {
   total_one: 'of 1 door or window',
   total_other: 'of {{count}} doors and windows',
   activity: 'Activity',
-  since: '{{state}} since {{time}}',
-  sinceAtLeast: '{{state}} since at least {{time}}',
-  alertsDescription: 'While guard mode is on, on this phone',
+  since: { open: 'Open since {{time}}', closed: 'Closed since {{time}}' },
+  seenSince: { open: 'Seen open since {{time}}', closed: 'Seen closed since {{time}}' },
+  alertsDescription: 'In guard mode, on this phone',
 } as const;

@@ -1,7 +1,7 @@
 export const trend = {
   dayAgo: {
-    up: 'Up from {{value}} a day ago',
-    down: 'Down from {{value}} a day ago',
+    up: 'Up from {{value}} a\u00A0day\u00A0ago',
+    down: 'Down from {{value}} a\u00A0day\u00A0ago',
     unchanged: 'The same as a day ago',
   },
   sinceTime: {

@@ -1,6 +1,7 @@
 export const tyres = {
   title: 'Tyres',
   zones: { ok: 'OK', low: 'Low', veryLow: 'Very low', high: 'High' },
+  stale: 'No signal',
   summary: {
     ok: 'Pressure OK',
     low_one: '1 tyre low',
@@ -39,7 +40,6 @@ export const tyres = {
   editor: {
     target: 'Target pressure',
     targetDescription: 'The cold pressure from the handbook or the vehicle’s tyre label.',
-    limitsSummary: 'Amber below {{low}}, red below {{veryLow}} or above {{high}}',
     scope: 'Apply to',
     scopes: { tyre: 'This tyre', axle: 'This axle', all: 'All tyres' },
   },

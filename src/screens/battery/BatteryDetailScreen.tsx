@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { HistoryCard } from '../../components/charts/HistoryCard';
 import type { VesselShape } from '../../components/gauges/vesselGeometry';
-import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../hooks/useStores';
-import { getSensorTone } from '../../theme/tones';
-import { describeThresholds } from '../sensor/numericSensorText';
+import { ReadingValue } from '../sensor/ReadingValue';
 import { selectField } from '../sensor/selectField';
 import { SensorDetailLayout } from '../sensor/SensorDetailLayout';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
+import { describeLimits } from '../sensor/sensorText';
 import { VesselCard } from '../sensor/VesselCard';
 import { BatteryLimitNotice } from './BatteryLimitNotice';
 
@@ -39,17 +38,10 @@ export function BatteryDetailScreen({ vehicle, sensor }: SensorScreenProps<'batt
     <SensorDetailLayout
       vehicle={vehicle}
       sensor={sensor}
-      limitsSummary={describeThresholds(sensor, formatter)}
+      limitsSummary={describeLimits(sensor, formatter)}
     >
-      <VesselCard sensor={sensor} shape={BATTERY_SHAPE} valueTone={getSensorTone(charge)}>
-        {hasVoltage && (
-          <ValueText
-            variant="mediumValue"
-            tone={getSensorTone(voltage)}
-            number={formatter.formatReadingNumber(sensor, 'value2')}
-            unit={formatter.formatUnit('voltage')}
-          />
-        )}
+      <VesselCard sensor={sensor} shape={BATTERY_SHAPE}>
+        {hasVoltage && <ReadingValue sensor={sensor} field="value2" variant="mediumValue" />}
       </VesselCard>
       <BatteryLimitNotice sensor={charge} />
       <BatteryLimitNotice sensor={voltage} />

@@ -4,41 +4,37 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { FillBar } from '../../components/gauges/FillBar';
 import { SENSOR_ICONS } from '../../components/sensorIcons';
-import { TileHeader } from '../../components/TileHeader';
-import { ValueText } from '../../components/ValueText';
 import type { LiveSensor } from '../../domain/sensor';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
-import { describeTileStatus } from '../sensor/numericSensorText';
+import { describeStatus } from '../sensor/numericSensorText';
+import { ReadingValue } from '../sensor/ReadingValue';
 import { selectField } from '../sensor/selectField';
+import { describeStatusOrAge } from '../sensor/sensorText';
 import { SensorTile } from '../sensor/SensorTile';
 import { TileCaption } from '../sensor/TileCaption';
+import { TileHeader } from '../sensor/TileHeader';
 
 export function BatteryTile({ sensor }: { sensor: LiveSensor<'battery'> }): ReactNode {
   const formatter = useFormatter();
   const tone = getSensorTone(sensor);
-  const chargeTone = getSensorTone(selectField(sensor, 'value'));
   const voltageTone = getSensorTone(selectField(sensor, 'value2'));
   const hasVoltage = sensor.value2 !== null;
-  const statusLabel = describeTileStatus(sensor, formatter);
-  const spokenReadings = [formatter.formatSpokenReading(sensor)];
-  if (hasVoltage) spokenReadings.push(formatter.formatSpokenReading(sensor, 'value2'));
+  const name = formatter.formatSensorName(sensor);
+  const statusLabel = describeStatusOrAge(sensor, describeStatus(sensor, formatter), formatter);
+  const spokenParts = [
+    name,
+    formatter.formatSpokenReading(sensor),
+    hasVoltage ? formatter.formatSpokenReading(sensor, 'value2') : undefined,
+    statusLabel.toLowerCase(),
+  ];
 
   return (
-    <SensorTile sensor={sensor} spokenParts={[...spokenReadings, statusLabel.toLowerCase()]}>
-      <TileHeader
-        icon={SENSOR_ICONS.battery}
-        title={formatter.formatSensorName(sensor)}
-        tone={tone}
-      />
+    <SensorTile sensor={sensor} spokenParts={spokenParts}>
+      <TileHeader icon={SENSOR_ICONS.battery} title={name} tone={tone} />
       <View style={styles.readings}>
-        <ValueText
-          variant="tileValue"
-          tone={chargeTone}
-          number={formatter.formatReadingNumber(sensor)}
-          unit={formatter.formatUnit('percent')}
-        />
+        <ReadingValue sensor={sensor} variant="tileValue" />
         {hasVoltage && (
           <AppText variant="label" color={TONE_COLORS[voltageTone].caption}>
             {formatter.formatReading(sensor, 'value2')}

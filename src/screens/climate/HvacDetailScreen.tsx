@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { StateHistoryCard } from '../../components/charts/StateHistoryCard';
 import { IconDisc } from '../../components/IconDisc';
 import { ListGroup } from '../../components/ListGroup';
 import { useFormatter } from '../../hooks/useStores';
@@ -13,7 +14,7 @@ import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import { SensorDetailLayout } from '../sensor/SensorDetailLayout';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
 import { describeDeviceTarget, getDeviceIcon, getDeviceTone } from './hvacDevice';
-import { RunTimeCard } from './RunTimeCard';
+import { listRunTimeStats } from './listRunTimeStats';
 import { TargetRow } from './TargetRow';
 
 export function HvacDetailScreen({ vehicle, sensor }: SensorScreenProps<'hvac'>): ReactNode {
@@ -45,7 +46,7 @@ export function HvacDetailScreen({ vehicle, sensor }: SensorScreenProps<'hvac'>)
           <TargetRow device={sensor} />
         </ListGroup>
       )}
-      <RunTimeCard device={sensor} />
+      <StateHistoryCard sensor={sensor} listStats={listRunTimeStats} />
     </SensorDetailLayout>
   );
 }

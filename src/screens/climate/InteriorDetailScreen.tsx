@@ -6,9 +6,9 @@ import type { VesselShape } from '../../components/gauges/vesselGeometry';
 import { NoticeCard } from '../../components/NoticeCard';
 import { findExceededLimit } from '../../domain/limits';
 import { useFormatter, useSensorsOfKind } from '../../hooks/useStores';
-import { describeThresholds } from '../sensor/numericSensorText';
 import { SensorDetailLayout } from '../sensor/SensorDetailLayout';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
+import { describeLimits } from '../sensor/sensorText';
 import { VesselCard } from '../sensor/VesselCard';
 import { DeviceCard } from './DeviceCard';
 
@@ -36,7 +36,7 @@ export function InteriorDetailScreen({
     <SensorDetailLayout
       vehicle={vehicle}
       sensor={sensor}
-      limitsSummary={describeThresholds(sensor, formatter)}
+      limitsSummary={describeLimits(sensor, formatter)}
     >
       <VesselCard
         sensor={sensor}

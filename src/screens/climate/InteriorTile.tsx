@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { SENSOR_ICONS } from '../../components/sensorIcons';
-import { TileHeader } from '../../components/TileHeader';
-import { ValueText } from '../../components/ValueText';
 import { findExceededLimit } from '../../domain/limits';
 import type { LiveSensor } from '../../domain/sensor';
 import { useFormatter, useSensorsOfKind } from '../../hooks/useStores';
 import type { Formatter } from '../../i18n/formatter';
 import { getSensorTone } from '../../theme/tones';
 import { describeStatus } from '../sensor/numericSensorText';
+import { ReadingValue } from '../sensor/ReadingValue';
 import { SensorTile } from '../sensor/SensorTile';
 import { TileCaption } from '../sensor/TileCaption';
+import { TileHeader } from '../sensor/TileHeader';
 import { describeDevice, getDeviceIcon, getDeviceTone } from './hvacDevice';
 
 function listStatusLabels(sensor: LiveSensor<'interiorTemp'>, formatter: Formatter): string[] {
@@ -29,8 +29,10 @@ export function InteriorTile({ sensor }: { sensor: LiveSensor<'interiorTemp'> })
     (device) => !(device.isStale && sensor.isStale),
   );
   const tone = getSensorTone(sensor);
+  const name = formatter.formatSensorName(sensor);
   const statusLabels = listStatusLabels(sensor, formatter);
   const spokenParts = [
+    name,
     formatter.formatSpokenReading(sensor),
     ...statusLabels,
     ...devices.map((device) => describeDevice(device, formatter)),
@@ -38,17 +40,8 @@ export function InteriorTile({ sensor }: { sensor: LiveSensor<'interiorTemp'> })
 
   return (
     <SensorTile sensor={sensor} spokenParts={spokenParts}>
-      <TileHeader
-        icon={SENSOR_ICONS.interiorTemp}
-        title={formatter.formatSensorName(sensor)}
-        tone={tone}
-      />
-      <ValueText
-        variant="tileValue"
-        tone={tone}
-        number={formatter.formatReadingNumber(sensor)}
-        unit={formatter.formatUnit('temperature')}
-      />
+      <TileHeader icon={SENSOR_ICONS.interiorTemp} title={name} tone={tone} />
+      <ReadingValue sensor={sensor} variant="tileValue" />
       {devices.map((device) => (
         <TileCaption
           key={device.id}

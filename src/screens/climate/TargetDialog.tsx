@@ -7,6 +7,7 @@ import { NumberStepper } from '../../components/form/NumberStepper';
 import { hvacRule } from '../../domain/rules/climateRules';
 import type { LiveSensor } from '../../domain/sensor';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNumberForm } from '../../hooks/useNumberForm';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/metrics';
@@ -19,6 +20,7 @@ interface TargetDialogProps {
 export function TargetDialog({ device, onClose }: TargetDialogProps): ReactNode {
   const { t } = useTranslation();
   const { sensors } = useServices();
+  const isCompact = useIsCompact();
   const form = useNumberForm(hvacRule.thresholdFields, device.thresholds);
 
   async function saveTarget(): Promise<void> {
@@ -36,7 +38,7 @@ export function TargetDialog({ device, onClose }: TargetDialogProps): ReactNode 
       actions={[{ label: t('climate.target.save'), isPending: save.isPending, onPress: save.run }]}
       onDismiss={onClose}
     >
-      <View style={styles.stepper}>
+      <View style={isCompact && styles.compactStepper}>
         <NumberStepper
           label={t('climate.target.title')}
           control={form.getControl('targetCelsius')}
@@ -48,5 +50,5 @@ export function TargetDialog({ device, onClose }: TargetDialogProps): ReactNode 
 
 const styles = StyleSheet.create({
   // At 320 dp the stepper needs more width than the dialog's padding leaves.
-  stepper: { marginHorizontal: -spacing.sm, marginTop: spacing.xs },
+  compactStepper: { marginHorizontal: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import { SENSOR_ICONS } from '../../components/sensorIcons';
 import type { LiveSensor } from '../../domain/sensor';
 import type { Formatter } from '../../i18n/formatter';
 import type { Tone } from '../../theme/tones';
+import { preventLineBreak } from '../sensor/sensorText';
 
 export function getDeviceIcon({ position }: LiveSensor<'hvac'>): IconName {
   return position === 'ac' ? 'snowflake' : SENSOR_ICONS.hvac;
@@ -17,8 +18,7 @@ export function getDeviceTone({ state, isStale }: LiveSensor<'hvac'>): Tone {
 function formatKnownTarget(device: LiveSensor<'hvac'>, formatter: Formatter): string | null {
   if (device.value === null && !device.hasSavedThresholds) return null;
   const targetCelsius = device.value ?? device.thresholds.targetCelsius;
-  // The no-break space keeps the unit with its number on a narrow tile.
-  return formatter.formatLimit(targetCelsius, 'temperature').replace(' ', '\u00A0');
+  return preventLineBreak(formatter.formatLimit(targetCelsius, 'temperature'));
 }
 
 /** "Target 22 °C", or when a stale device was last seen. */

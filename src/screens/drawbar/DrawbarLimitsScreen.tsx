@@ -11,7 +11,7 @@ import { LimitsEditorLayout } from '../sensor/LimitsEditorLayout';
 import { LimitsPreviewCard } from '../sensor/LimitsPreviewCard';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
 import { useLimitsEditor } from '../sensor/useLimitsEditor';
-import { describeLimits, describeZone, formatLoadRange } from './drawbarText';
+import { describeZone, formatLoadRange } from './drawbarText';
 import { DrawbarZoneBar } from './DrawbarZoneBar';
 import { MaximumFinderDialog } from './MaximumFinderDialog';
 
@@ -40,7 +40,6 @@ export function DrawbarLimitsScreen({ vehicle, sensor }: SensorScreenProps<'draw
       <LimitsPreviewCard
         sensor={previewSensor}
         statusLabel={describeZone(previewSensor, formatter)}
-        limitsSummary={describeLimits(form.values, formatter)}
       >
         <DrawbarZoneBar sensor={previewSensor} />
       </LimitsPreviewCard>

@@ -2,12 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { TiltedView } from '../../components/illustrations/TiltedView';
 import { VehicleSideView } from '../../components/illustrations/VehicleSideView';
 import { SENSOR_ICONS } from '../../components/sensorIcons';
-import { TileHeader } from '../../components/TileHeader';
-import { ValueText } from '../../components/ValueText';
 import { getDrawbarZone } from '../../domain/drawbar';
 import { clampToRange } from '../../domain/numberField';
 import type { LiveSensor } from '../../domain/sensor';
@@ -15,8 +12,11 @@ import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
-import { useSensorNavigation } from '../sensor/useSensorNavigation';
-import { describeMargin, describeZone } from './drawbarText';
+import { ReadingValue } from '../sensor/ReadingValue';
+import { describeStatusOrAge } from '../sensor/sensorText';
+import { SensorTile } from '../sensor/SensorTile';
+import { TileHeader } from '../sensor/TileHeader';
+import { describeMargin, describeZone, isTailHeavy } from './drawbarText';
 import { DrawbarZoneBar } from './DrawbarZoneBar';
 
 /** The caravan is drawn horizontal at this share of the maximum. */
@@ -32,39 +32,29 @@ function calculateNoseUpDegrees({ value, status, thresholds }: LiveSensor<'drawb
 
 export function DrawbarTile({ sensor }: { sensor: LiveSensor<'drawbar'> }): ReactNode {
   const formatter = useFormatter();
-  const { openDetail } = useSensorNavigation(sensor);
   const [illustrationWidth, handleIllustrationLayout] = useLayoutWidth();
   const tone = getSensorTone(sensor);
   const name = formatter.formatSensorName(sensor);
-  const statusLabel = sensor.isStale
-    ? formatter.formatLastSeen(sensor.lastSeen)
-    : describeZone(sensor, formatter);
+  const statusLabel = describeStatusOrAge(sensor, describeZone(sensor, formatter), formatter);
+  const isDangerous = isTailHeavy(sensor) && !sensor.isStale;
   const spokenParts = [
     name,
     formatter.formatSpokenReading(sensor),
     statusLabel.toLowerCase(),
     describeMargin(sensor, formatter, 'spoken'),
+    sensor.hasSavedThresholds ? undefined : formatter.t('sensors.defaultLimit'),
   ];
-  if (!sensor.hasSavedThresholds) spokenParts.push(formatter.t('sensors.defaultLimit'));
 
   return (
-    <Card
-      isHero
-      tone={tone}
-      aria-label={spokenParts.join(', ')}
-      onPress={openDetail}
-      style={styles.card}
-    >
+    <SensorTile isHero sensor={sensor} spokenParts={spokenParts}>
       <TileHeader icon={SENSOR_ICONS.drawbar} title={name} tone={tone} statusLabel={statusLabel} />
       <View style={styles.body}>
         <View style={styles.reading}>
-          <ValueText
-            variant="heroValue"
-            tone={tone}
-            number={formatter.formatReadingNumber(sensor)}
-            unit={formatter.formatUnit('mass')}
-          />
-          <AppText variant="label" color="onSurfaceVariant">
+          <ReadingValue sensor={sensor} variant="heroValue" />
+          <AppText
+            variant={isDangerous ? 'labelStrong' : 'label'}
+            color={isDangerous ? 'critical' : 'onSurfaceVariant'}
+          >
             {describeMargin(sensor, formatter, 'amount')}
           </AppText>
         </View>
@@ -79,12 +69,11 @@ export function DrawbarTile({ sensor }: { sensor: LiveSensor<'drawbar'> }): Reac
         </View>
       </View>
       <DrawbarZoneBar sensor={sensor} />
-    </Card>
+    </SensorTile>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
   body: {
     flexDirection: 'row',
     alignItems: 'center',

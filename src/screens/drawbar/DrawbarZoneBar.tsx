@@ -66,12 +66,7 @@ const LimitLabels = memo(function LimitLabels({
 export function DrawbarZoneBar({ sensor }: { sensor: LiveSensor<'drawbar'> }): ReactNode {
   return (
     <View>
-      <ZoneBar
-        value={sensor.value ?? 0}
-        limits={sensor.limits}
-        scale={getDrawbarScale(sensor.thresholds)}
-        tone={getSensorTone(sensor)}
-      />
+      <ZoneBar sensor={sensor} scale={getDrawbarScale(sensor.thresholds)} />
       <LimitLabels thresholds={sensor.thresholds} isDefault={!sensor.hasSavedThresholds} />
     </View>
   );

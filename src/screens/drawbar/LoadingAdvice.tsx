@@ -9,6 +9,7 @@ import { calculateMinKg } from '../../domain/rules/drawbarRule';
 import { useFormatter } from '../../hooks/useStores';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
 import { CargoAdviceCard } from './CargoAdviceCard';
+import { isTailHeavy } from './drawbarText';
 import { RecommendedRangeCard } from './RecommendedRangeCard';
 
 export function LoadingAdvice({ vehicle, sensor }: SensorScreenProps<'drawbar'>): ReactNode {
@@ -39,7 +40,7 @@ export function LoadingAdvice({ vehicle, sensor }: SensorScreenProps<'drawbar'>)
     }
     case 'tooLight': {
       const mass = formatCargoMass(calculateMinKg(sensor.thresholds));
-      return loadKg < 0 ? (
+      return isTailHeavy(sensor) ? (
         <CargoAdviceCard
           isDangerous
           direction="forward"

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoticeCard } from '../../components/NoticeCard';
+import { roundDecimal } from '../../domain/decimal';
 import { calculateRecommendedRange } from '../../domain/drawbar';
 import { isInRange } from '../../domain/numberField';
 import type { LiveSensor } from '../../domain/sensor';
+import { UNIT_PRECISIONS } from '../../domain/units';
 import { useFormatter } from '../../hooks/useStores';
 import { useSensorNavigation } from '../sensor/useSensorNavigation';
 import { formatLoadRange } from './drawbarText';
@@ -41,11 +43,12 @@ export function RecommendedRangeCard({ sensor }: { sensor: LiveSensor<'drawbar'>
     );
   }
 
-  // The range is in whole kg.
-  const loadKg = Math.round(sensor.value ?? 0);
+  // The displayed load is judged, so that the words agree with the number.
+  const loadKg = roundDecimal(sensor.value ?? 0, UNIT_PRECISIONS.kg.reading.max);
   const message = t('drawbar.advice.range', { range: formatLoadRange(range, formatter), weight });
-  if (isInRange(loadKg, range))
+  if (isInRange(loadKg, range)) {
     return <NoticeCard tone="normal" title={t('drawbar.advice.inRange')} message={message} />;
+  }
 
   const title = t(loadKg > range.max ? 'drawbar.advice.aboveRange' : 'drawbar.advice.belowRange');
   return <NoticeCard tone="advisory" title={title} message={message} />;

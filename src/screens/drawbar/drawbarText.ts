@@ -1,15 +1,15 @@
 import { getDrawbarZone } from '../../domain/drawbar';
 import type { Range } from '../../domain/numberField';
-import {
-  calculateMinKg,
-  calculateWarningKg,
-  type DrawbarThresholds,
-} from '../../domain/rules/drawbarRule';
+import { calculateMinKg } from '../../domain/rules/drawbarRule';
 import type { LiveSensor } from '../../domain/sensor';
 import type { Formatter } from '../../i18n/formatter';
 
 export function describeZone(sensor: LiveSensor<'drawbar'>, { t }: Formatter): string {
   return t(`drawbar.zones.${getDrawbarZone(sensor.value ?? 0, sensor.status)}`);
+}
+
+export function isTailHeavy({ value, status }: LiveSensor<'drawbar'>): boolean {
+  return value !== null && value < 0 && getDrawbarZone(value, status) === 'tooLight';
 }
 
 /** "8 kg over", or "8 kilograms over" in the `spoken` form. */
@@ -19,22 +19,14 @@ export function describeMargin(
   unitForm: 'amount' | 'spoken',
 ): string {
   const { t } = formatter;
-  const loadKg = sensor.value ?? 0;
-  const zone = getDrawbarZone(loadKg, sensor.status);
-  if (zone === 'tooLight' && loadKg < 0) return t('drawbar.tailHeavy');
+  if (isTailHeavy(sensor)) return t('drawbar.tailHeavy');
 
+  const zone = getDrawbarZone(sensor.value ?? 0, sensor.status);
   const limitKg = zone === 'tooLight' ? calculateMinKg(sensor.thresholds) : sensor.thresholds.maxKg;
   const margin = t(`units.kg.${unitForm}`, {
     number: formatter.formatMarginNumber(sensor, limitKg),
   });
   return t(`drawbar.margins.${zone}`, { margin });
-}
-
-export function describeLimits(thresholds: DrawbarThresholds, formatter: Formatter): string {
-  return formatter.t('drawbar.limitsSummary', {
-    warning: formatter.formatLimit(calculateWarningKg(thresholds), 'mass'),
-    critical: formatter.formatLimit(thresholds.maxKg, 'mass'),
-  });
 }
 
 /** "60–84 kg" */

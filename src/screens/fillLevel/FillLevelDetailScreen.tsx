@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { HistoryCard } from '../../components/charts/HistoryCard';
 import { useFormatter } from '../../hooks/useStores';
-import { describeThresholds } from '../sensor/numericSensorText';
 import { SensorDetailLayout } from '../sensor/SensorDetailLayout';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
+import { describeLimits } from '../sensor/sensorText';
 import { VesselCard } from '../sensor/VesselCard';
 import type { FillLevelKind } from './FillLevelKind';
 import { FILL_LEVEL_SHAPES } from './fillLevelShapes';
@@ -18,7 +18,7 @@ export function FillLevelDetailScreen({
     <SensorDetailLayout
       vehicle={vehicle}
       sensor={sensor}
-      limitsSummary={describeThresholds(sensor, formatter)}
+      limitsSummary={describeLimits(sensor, formatter)}
     >
       <VesselCard sensor={sensor} shape={FILL_LEVEL_SHAPES[sensor.kind]} />
       <HistoryCard sensor={sensor} />

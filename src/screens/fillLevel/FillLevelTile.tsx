@@ -5,72 +5,70 @@ import { AppText } from '../../components/AppText';
 import { FillBar } from '../../components/gauges/FillBar';
 import { IconDisc } from '../../components/IconDisc';
 import { SENSOR_ICONS } from '../../components/sensorIcons';
-import { TileHeader } from '../../components/TileHeader';
-import { ValueText } from '../../components/ValueText';
 import type { LiveSensor } from '../../domain/sensor';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
-import { describeTileStatus } from '../sensor/numericSensorText';
+import { describeStatus } from '../sensor/numericSensorText';
+import { ReadingValue } from '../sensor/ReadingValue';
+import { describeStatusOrAge } from '../sensor/sensorText';
 import { SensorTile } from '../sensor/SensorTile';
 import { TileCaption } from '../sensor/TileCaption';
+import { TileHeader } from '../sensor/TileHeader';
 import type { FillLevelKind } from './FillLevelKind';
 
 /** Only a tile that is alone in its row is this wide on a phone. */
 const MIN_WIDE_LAYOUT_WIDTH = 240;
 
-/** "100" is set smaller, so that it fits beside the bar in the narrowest cell. */
-const MAX_FULL_SIZE_LENGTH = 2;
+/** In less width than this, "100" is set smaller so that it fits beside the bar. */
+const MIN_THREE_DIGIT_WIDTH = 104;
 
-interface FillLevelTileProps {
+interface LayoutProps {
   sensor: LiveSensor<FillLevelKind>;
+  name: string;
+  statusLabel: string;
 }
 
-function NarrowLayout({ sensor }: FillLevelTileProps): ReactNode {
+function NarrowLayout({
+  sensor,
+  name,
+  statusLabel,
+  width,
+}: LayoutProps & { width: number }): ReactNode {
   const formatter = useFormatter();
   const tone = getSensorTone(sensor);
-  const numberText = formatter.formatReadingNumber(sensor);
+  const isFullSize =
+    formatter.formatReadingNumber(sensor).length < 3 || width >= MIN_THREE_DIGIT_WIDTH;
   return (
     <>
       <View style={styles.narrowGauge}>
         <View style={styles.narrowReading}>
           <IconDisc icon={SENSOR_ICONS[sensor.kind]} color={TONE_COLORS[tone].graphic} />
-          <ValueText
-            variant={numberText.length > MAX_FULL_SIZE_LENGTH ? 'mediumValue' : 'tileValue'}
-            tone={tone}
-            number={numberText}
-            unit={formatter.formatUnit('percent')}
-          />
+          <ReadingValue sensor={sensor} variant={isFullSize ? 'tileValue' : 'mediumValue'} />
         </View>
         <FillBar orientation="vertical" percent={sensor.value ?? 0} tone={tone} />
       </View>
       <AppText variant="label" color="onSurfaceVariant" style={styles.narrowName}>
-        {formatter.formatSensorName(sensor)}
+        {name}
       </AppText>
-      <TileCaption text={describeTileStatus(sensor, formatter)} tone={tone} />
+      <TileCaption text={statusLabel} tone={tone} />
     </>
   );
 }
 
-function WideLayout({ sensor }: FillLevelTileProps): ReactNode {
-  const formatter = useFormatter();
+function WideLayout({ sensor, name, statusLabel }: LayoutProps): ReactNode {
   const tone = getSensorTone(sensor);
   return (
     <>
       <TileHeader
         icon={SENSOR_ICONS[sensor.kind]}
-        title={formatter.formatSensorName(sensor)}
+        title={name}
         tone={tone}
-        statusLabel={describeTileStatus(sensor, formatter)}
+        statusLabel={statusLabel}
       />
       <View style={styles.wideGauge}>
-        <ValueText
-          variant="tileValue"
-          tone={tone}
-          number={formatter.formatReadingNumber(sensor)}
-          unit={formatter.formatUnit('percent')}
-        />
+        <ReadingValue sensor={sensor} variant="tileValue" />
         <View style={styles.wideBar}>
           <FillBar orientation="horizontal" percent={sensor.value ?? 0} tone={tone} />
         </View>
@@ -79,20 +77,19 @@ function WideLayout({ sensor }: FillLevelTileProps): ReactNode {
   );
 }
 
-export function FillLevelTile({ sensor }: FillLevelTileProps): ReactNode {
+export function FillLevelTile({ sensor }: { sensor: LiveSensor<FillLevelKind> }): ReactNode {
   const formatter = useFormatter();
   const [width, handleLayout] = useLayoutWidth();
-  const spokenParts = [
-    formatter.formatSpokenReading(sensor),
-    describeTileStatus(sensor, formatter).toLowerCase(),
-  ];
+  const name = formatter.formatSensorName(sensor);
+  const statusLabel = describeStatusOrAge(sensor, describeStatus(sensor, formatter), formatter);
+  const spokenParts = [name, formatter.formatSpokenReading(sensor), statusLabel.toLowerCase()];
   return (
     <SensorTile sensor={sensor} spokenParts={spokenParts}>
       <View onLayout={handleLayout}>
         {width >= MIN_WIDE_LAYOUT_WIDTH ? (
-          <WideLayout sensor={sensor} />
+          <WideLayout sensor={sensor} name={name} statusLabel={statusLabel} />
         ) : (
-          <NarrowLayout sensor={sensor} />
+          <NarrowLayout sensor={sensor} name={name} statusLabel={statusLabel} width={width} />
         )}
       </View>
     </SensorTile>

@@ -2,14 +2,15 @@ import type { VesselShape } from '../../components/gauges/vesselGeometry';
 import type { FillLevelKind } from './FillLevelKind';
 
 const FRESH_TANK_SHAPE: VesselShape = {
-  fittingsPath: 'M40 16V8a5 5 0 0 1 5-5h26a5 5 0 0 1 5 5v8z',
+  // The ribbed cap, its neck, and the handle.
+  fittingsPath:
+    'M20 9h22a3 3 0 0 1 3 3v11H17V12a3 3 0 0 1 3-3zM24 14v4M31 14v4M38 14v4M22 23h18v9H22zM55 32V18A14 14 0 0 1 69 4h15a14 14 0 0 1 14 14v14h-8V18a6 6 0 0 0-6-6H69a6 6 0 0 0-6 6v14z',
   bodyPath:
-    'M28 14h60a22 22 0 0 1 22 22v128a22 22 0 0 1-22 22H28a22 22 0 0 1-22-22V36a22 22 0 0 1 22-22z',
-  contentPath:
-    'M28 21h60a15 15 0 0 1 15 15v128a15 15 0 0 1-15 15H28a15 15 0 0 1-15-15V36a15 15 0 0 1 15-15z',
-  symbolPath: 'M58 82c8 10 14 17 14 24a14 14 0 0 1-28 0c0-7 6-14 14-24z',
+    'M22 30h72a16 16 0 0 1 16 16v124a16 16 0 0 1-16 16H22a16 16 0 0 1-16-16V46a16 16 0 0 1 16-16z',
+  contentPath: 'M22 37h72a9 9 0 0 1 9 9v124a9 9 0 0 1-9 9H22a9 9 0 0 1-9-9V46a9 9 0 0 1 9-9z',
+  symbolPath: 'M58 88c8 10 14 17 14 24a14 14 0 0 1-28 0c0-7 6-14 14-24z',
   emptyY: 179,
-  fullY: 21,
+  fullY: 37,
   markX: 114,
   waveHeight: 4,
 };

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { Icon, type IconName } from '../../components/Icon';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { TONE_COLORS, type Tone } from '../../theme/tones';
 import { usePalette } from '../../theme/usePalette';
 
 const SIZE = 136;
+const COMPACT_SIZE = 96;
 const VENT_RADIUS = 32;
 const VENT_WIDTH = 2;
 const VENT_COUNT = 24;
@@ -20,10 +22,11 @@ const INDICATOR_ICONS: Partial<Record<Tone, IconName>> = {
 /** A round gas detector whose indicator and halo show `tone`. */
 export function GasDetectorGraphic({ tone }: { tone: Tone }): ReactNode {
   const palette = usePalette();
+  const size = useIsCompact() ? COMPACT_SIZE : SIZE;
   const color = palette[TONE_COLORS[tone].graphic];
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
+      <Svg width={size} height={size} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
         <Circle r={68} fill={color} fillOpacity={0.08} />
         <Circle r={56} fill={color} fillOpacity={0.16} />
         <G stroke={palette.onSurfaceVariant}>
@@ -38,7 +41,11 @@ export function GasDetectorGraphic({ tone }: { tone: Tone }): ReactNode {
         <Circle r={21} fill={color} />
       </Svg>
       <View style={styles.indicator}>
-        <Icon name={INDICATOR_ICONS[tone] ?? 'help'} size={24} color="surface" />
+        <Icon
+          name={INDICATOR_ICONS[tone] ?? 'help'}
+          size={Math.round(size / 5.5)}
+          color="surface"
+        />
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { StateHistoryCard } from '../../components/charts/StateHistoryCard';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { NoticeCard } from '../../components/NoticeCard';
@@ -13,8 +14,8 @@ import { SensorDetailLayout } from '../sensor/SensorDetailLayout';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
 import { GasDetectorGraphic } from './GasDetectorGraphic';
 import { getGasLeakCondition } from './gasLeakCondition';
-import { GasLeakHistoryCard } from './GasLeakHistoryCard';
 import { GasLeakSteps } from './GasLeakSteps';
+import { listLeakStats } from './listLeakStats';
 
 /** With less room than this at the default text size, the text wraps below the graphic. */
 const MIN_TEXT_WIDTH = 104;
@@ -52,7 +53,7 @@ export function GasLeakDetailScreen({ vehicle, sensor }: SensorScreenProps<'gasL
         </View>
       </Card>
       {hasLeak && <GasLeakSteps isUrgent />}
-      <GasLeakHistoryCard sensor={sensor} />
+      <StateHistoryCard sensor={sensor} listStats={listLeakStats} />
       <NoticeCard
         tone="advisory"
         title={t('gasLeak.disclaimer.title')}

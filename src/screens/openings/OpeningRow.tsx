@@ -10,12 +10,13 @@ import type { StateInterval, TimeSpan } from '../../domain/history';
 import type { LiveSensor } from '../../domain/sensor';
 import { useFormatter } from '../../hooks/useStores';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { PRESSED_OPACITY, radii, spacing } from '../../theme/metrics';
+import { PRESSED_OPACITY, spacing } from '../../theme/metrics';
 import { useSensorNavigation } from '../sensor/useSensorNavigation';
 import { getOpeningsTone } from './getOpeningsTone';
 import { describeStateDuration } from './openingsText';
 
 const TIMELINE_HEIGHT = 16;
+const SELECTION_BAR_WIDTH = 3;
 
 function getOpeningIcon({ id, state }: LiveSensor<'opening'>): IconName {
   if (id.includes('window')) {
@@ -85,16 +86,17 @@ export function OpeningRow({ opening, intervals, span, isSelected }: OpeningRowP
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  // The margin cancels the padding and the border, so that the timeline lines up with its axis.
+  // The row spans its card, and its padding lines the timeline up with the axis.
   row: {
     gap: spacing.sm,
-    marginHorizontal: -spacing.sm - 1,
-    padding: spacing.sm,
-    borderRadius: radii.control,
-    borderWidth: 1,
+    marginHorizontal: -spacing.card,
+    paddingVertical: 10,
+    paddingLeft: spacing.card - SELECTION_BAR_WIDTH,
+    paddingRight: spacing.card,
+    borderLeftWidth: SELECTION_BAR_WIDTH,
     borderColor: 'transparent',
   },
-  selected: { borderColor: palette.secondary },
+  selected: { borderColor: palette.secondary, backgroundColor: palette.background },
   pressed: { opacity: PRESSED_OPACITY },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1 },

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { HistoryFrame, HistoryPlaceholder } from '../../components/charts/HistoryFrame';
+import { HistoryFrame } from '../../components/charts/HistoryFrame';
+import { HistoryPlaceholder } from '../../components/charts/HistoryPlaceholder';
 import { StateTimelineLegend } from '../../components/charts/StateTimeline';
 import { TimeAxis } from '../../components/charts/TimeAxis';
 import type { HistoryPeriod } from '../../domain/history';
@@ -28,7 +29,7 @@ export function OpeningsActivityCard({
 
   return (
     <HistoryFrame title={t('openings.activity')} period={period} onChangePeriod={setPeriod}>
-      <View role="radiogroup" aria-label={t('openings.title')} style={styles.rows}>
+      <View role="radiogroup" aria-label={t('openings.title')}>
         {openings.map((opening) => (
           <OpeningRow
             key={opening.id}
@@ -38,7 +39,9 @@ export function OpeningsActivityCard({
             isSelected={opening.id === selectedId}
           />
         ))}
-        {history && <TimeAxis span={history.span} period={history.period} />}
+        <View style={styles.axis}>
+          {history && <TimeAxis span={history.span} period={history.period} />}
+        </View>
       </View>
       {result.status === 'failed' ? (
         <HistoryPlaceholder reason="failed" />
@@ -49,4 +52,4 @@ export function OpeningsActivityCard({
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: spacing.xs } });
+const styles = StyleSheet.create({ axis: { marginTop: spacing.xs } });

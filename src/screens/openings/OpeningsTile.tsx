@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { BadgeTile } from '../../components/BadgeTile';
 import type { LiveSensor } from '../../domain/sensor';
 import { findMostUrgentSensor } from '../../domain/sensorGroup';
 import { useFormatter, useSensorsOfKind } from '../../hooks/useStores';
-import { useSensorNavigation } from '../sensor/useSensorNavigation';
+import { BadgeTile } from '../sensor/BadgeTile';
 import { getOpeningsTone } from './getOpeningsTone';
 import { countOpen, describeOpenings, describeStaleOpenings } from './openingsText';
 
@@ -12,15 +11,14 @@ import { countOpen, describeOpenings, describeStaleOpenings } from './openingsTe
 export function OpeningsTile({ sensor }: { sensor: LiveSensor<'opening'> }): ReactNode {
   const formatter = useFormatter();
   const openings = useSensorsOfKind(sensor.vehicleId, 'opening');
-  const { openDetail } = useSensorNavigation(findMostUrgentSensor(openings) ?? sensor);
   return (
     <BadgeTile
+      sensor={findMostUrgentSensor(openings) ?? sensor}
       icon={countOpen(openings) > 0 ? 'door-open' : 'door-closed'}
       title={formatter.t('openings.title')}
       stateLabel={describeOpenings(openings, formatter)}
       caption={describeStaleOpenings(openings, formatter)}
       tone={getOpeningsTone(openings)}
-      onPress={openDetail}
     />
   );
 }

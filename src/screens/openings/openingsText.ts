@@ -37,7 +37,7 @@ export function describeStaleOpenings(
   });
 }
 
-/** "Closed since 09:05". A state that began in a gap of `intervals` may be older than it shows. */
+/** "Closed since 09:05", or "Seen closed since 09:05" when it began in a gap of `intervals`. */
 export function describeStateDuration(
   opening: LiveSensor<'opening'>,
   intervals: StateInterval[],
@@ -48,8 +48,8 @@ export function describeStateDuration(
   if (opening.isStale || latest?.state !== opening.state) {
     return formatter.formatLastSeen(opening.lastSeen);
   }
-  return t(hasObservedStart(intervals) ? 'openings.since' : 'openings.sinceAtLeast', {
-    state: t(`sensors.states.${latest.state}`),
+  const state = latest.state === 'open' ? 'open' : 'closed';
+  return t(`openings.${hasObservedStart(intervals) ? 'since' : 'seenSince'}.${state}`, {
     time: formatter.formatTimestamp(latest.startAt),
   });
 }

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { IconDisc } from '../../components/IconDisc';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SENSOR_ICONS } from '../../components/sensorIcons';
@@ -11,7 +8,6 @@ import { drawbarRule } from '../../domain/rules/drawbarRule';
 import { tyreRule } from '../../domain/rules/tyreRule';
 import { getSensorPosition, type SensorIdentity } from '../../domain/sensor';
 import { useFormatter, useSensorSelection } from '../../hooks/useStores';
-import { spacing } from '../../theme/metrics';
 import { useSensorNavigation } from '../sensor/useSensorNavigation';
 import { listTileSensorIds } from './listTileSensorIds';
 
@@ -53,17 +49,15 @@ export function CheckLimitsCard({ vehicleId }: { vehicleId: string }): ReactNode
 
   return (
     <ListGroup>
-      <View style={styles.header}>
-        <IconDisc icon="tune-variant" color="warning" size={38} />
-        <View style={styles.text}>
-          <AppText role="heading" variant="bodyStrong">
-            {t('overview.checkLimits.title')}
-          </AppText>
-          <AppText variant="detail" color="onSurfaceVariant">
-            {t('overview.checkLimits.message')}
-          </AppText>
-        </View>
-      </View>
+      <ListRow
+        accessible
+        role="heading"
+        icon="tune-variant"
+        iconColor="warning"
+        title={t('overview.checkLimits.title')}
+        titleColor="warning"
+        description={t('overview.checkLimits.message')}
+      />
       {drawbarIds.map((id) => (
         <EditorLinkRow key={id} kind="drawbar" vehicleId={vehicleId} id={id} />
       ))}
@@ -73,8 +67,3 @@ export function CheckLimitsCard({ vehicleId }: { vehicleId: string }): ReactNode
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: spacing.card },
-  text: { flex: 1, gap: 2 },
-});

@@ -90,7 +90,7 @@ function ConnectedState({ vehicle }: { vehicle: LiveVehicle }): ReactNode {
   );
 }
 
-/** Takes the place of the tiles while the vehicle has no sensor with a tile. */
+/** Replaces the tiles while the vehicle has no sensor with a tile. */
 export function EmptyOverview({ vehicle }: { vehicle: LiveVehicle }): ReactNode {
   switch (vehicle.connection) {
     case 'connecting':

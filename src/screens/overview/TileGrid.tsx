@@ -18,7 +18,8 @@ const SECTIONS: TileSectionLayout[] = [
   { kinds: ['gasLeak', 'opening'], minTileWidth: 148 },
   { kinds: ['drawbar'] },
   { kinds: ['freshTank', 'wasteTank', 'gasLevel'], minTileWidth: 101 },
-  { kinds: ['battery', 'interiorTemp', 'hvac'], minTileWidth: 136 },
+  { kinds: ['battery', 'interiorTemp'], minTileWidth: 136 },
+  { kinds: ['hvac'], minTileWidth: 148 },
   { kinds: ['tyre'] },
 ];
 

@@ -4,18 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { SensorStatusPill } from '../../components/SensorStatusPill';
-import { ValueText } from '../../components/ValueText';
 import type { LiveSensor } from '../../domain/sensor';
-import { getQuantity } from '../../domain/sensorRules';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import { getSensorTone } from '../../theme/tones';
+import { ReadingValue } from './ReadingValue';
+import { SensorStatusPill } from './SensorStatusPill';
+import { describeLimits } from './sensorText';
 
 interface LimitsPreviewCardProps {
   sensor: LiveSensor;
   statusLabel: string;
-  limitsSummary: string;
   /** The zone bar. */
   children: ReactNode;
 }
@@ -24,31 +23,24 @@ interface LimitsPreviewCardProps {
 export function LimitsPreviewCard({
   sensor,
   statusLabel,
-  limitsSummary,
   children,
 }: LimitsPreviewCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const tone = getSensorTone(sensor);
   return (
-    <Card accessible isHero tone={tone} style={styles.card}>
+    <Card accessible isHero tone={getSensorTone(sensor)} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.value}>
           <AppText variant="label" color="onSurfaceVariant">
             {t(sensor.lastSeen === 'recent' ? 'editor.now' : 'editor.last')}
           </AppText>
-          <ValueText
-            variant="mediumValue"
-            tone={tone}
-            number={formatter.formatReadingNumber(sensor)}
-            unit={formatter.formatUnit(getQuantity(sensor.kind, 'value'))}
-          />
+          <ReadingValue sensor={sensor} variant="mediumValue" />
         </View>
         <SensorStatusPill sensor={sensor} label={statusLabel} />
       </View>
       {children}
       <AppText variant="detail" color="onSurfaceVariant">
-        {limitsSummary}
+        {describeLimits(sensor, formatter)}
       </AppText>
     </Card>
   );

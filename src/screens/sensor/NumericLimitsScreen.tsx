@@ -7,12 +7,10 @@ import type { LiveSensor } from '../../domain/sensor';
 import { SENSOR_RULES, type ThresholdsByKind } from '../../domain/sensorRules';
 import { useFormatter } from '../../hooks/useStores';
 import type { Formatter } from '../../i18n/formatter';
-import { getSensorTone } from '../../theme/tones';
 import { getGaugeScale } from './getGaugeScale';
 import { LimitsEditorLayout } from './LimitsEditorLayout';
 import { LimitsPreviewCard } from './LimitsPreviewCard';
-import { describeStatus, describeThresholds, type NumericKind } from './numericSensorText';
-import { selectField } from './selectField';
+import { describeStatus, type NumericKind } from './numericSensorText';
 import type { SensorScreenProps } from './SensorScreenProps';
 import { useLimitsEditor } from './useLimitsEditor';
 
@@ -52,14 +50,8 @@ export function NumericLimitsScreen<Kind extends NumericKind>({
       <LimitsPreviewCard
         sensor={previewSensor}
         statusLabel={describePreview(previewSensor, formatter)}
-        limitsSummary={describeThresholds(previewSensor, formatter)}
       >
-        <ZoneBar
-          value={sensor.value ?? 0}
-          limits={previewSensor.limits}
-          scale={getGaugeScale(sensor.kind)}
-          tone={getSensorTone(selectField(previewSensor, 'value'))}
-        />
+        <ZoneBar sensor={previewSensor} scale={getGaugeScale(sensor.kind)} />
       </LimitsPreviewCard>
       {thresholdNames.map((name) => {
         const { label, description } = texts[sensor.kind].fields[name];

@@ -41,11 +41,11 @@ export function ReadingRow({
         <StatusPill tone={status} label={t(`sensors.statuses.${status}`)} />
       )}
       {reading.value2 !== null && (
-        <AppText color="onSurfaceVariant">
+        <AppText color="onSurfaceVariant" style={styles.value}>
           {formatter.formatReading(numericReading, 'value2')}
         </AppText>
       )}
-      <AppText variant="bodyStrong" color={TONE_COLORS[status].value}>
+      <AppText variant="bodyStrong" color={TONE_COLORS[status].value} style={styles.value}>
         {reading.state
           ? t(`sensors.states.${reading.state}`)
           : formatter.formatReading(numericReading)}
@@ -76,4 +76,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomRightRadius: radii.card,
   },
   time: { flexGrow: 1, fontVariant: ['tabular-nums'] },
+  value: { fontVariant: ['tabular-nums'] },
 }));

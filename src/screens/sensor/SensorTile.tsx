@@ -1,30 +1,39 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Card } from '../../components/Card';
 import type { LiveSensor } from '../../domain/sensor';
-import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
-import { getSensorTone } from '../../theme/tones';
+import { getSensorTone, type Tone } from '../../theme/tones';
 import { useSensorNavigation } from './useSensorNavigation';
 
 interface SensorTileProps {
   sensor: LiveSensor;
-  /** What a screen reader says after the sensor's name. */
-  spokenParts: string[];
+  /** What a screen reader says, starting with the tile's name. Undefined parts are skipped. */
+  spokenParts: (string | undefined)[];
+  tone?: Tone;
+  isHero?: boolean;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
-/** A card that fills its cell of the Overview, reads as one phrase and opens the sensor's detail. */
-export function SensorTile({ sensor, spokenParts, children }: SensorTileProps): ReactNode {
-  const formatter = useFormatter();
+/** A card that fills its cell of the Overview, reads as one phrase and opens `sensor`'s detail. */
+export function SensorTile({
+  sensor,
+  spokenParts,
+  tone = getSensorTone(sensor),
+  isHero,
+  style,
+  children,
+}: SensorTileProps): ReactNode {
   const { openDetail } = useSensorNavigation(sensor);
   return (
     <Card
-      tone={getSensorTone(sensor)}
-      aria-label={[formatter.formatSensorName(sensor), ...spokenParts].join(', ')}
+      tone={tone}
+      isHero={isHero}
+      aria-label={spokenParts.filter(Boolean).join(', ')}
       onPress={openDetail}
-      style={styles.card}
+      style={[styles.card, style]}
     >
       {children}
     </Card>
@@ -32,5 +41,5 @@ export function SensorTile({ sensor, spokenParts, children }: SensorTileProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.gap },
+  card: { flexGrow: 1, gap: 6, padding: spacing.gap },
 });

@@ -4,16 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { VesselGauge } from '../../components/gauges/VesselGauge';
 import { VESSEL_WIDTH, type VesselShape } from '../../components/gauges/vesselGeometry';
-import { SensorStatusPill } from '../../components/SensorStatusPill';
-import { ValueText } from '../../components/ValueText';
 import type { LiveSensor } from '../../domain/sensor';
-import { getQuantity } from '../../domain/sensorRules';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
-import { getSensorTone, type Tone } from '../../theme/tones';
+import { getSensorTone } from '../../theme/tones';
 import { DayTrend } from './DayTrend';
 import { getGaugeScale } from './getGaugeScale';
 import { describeStatus, type NumericKind } from './numericSensorText';
+import { ReadingValue } from './ReadingValue';
+import { SensorStatusPill } from './SensorStatusPill';
 
 /** The text wraps below the drawing once it has less than this width, times the font scale. */
 const MIN_TEXT_WIDTH = 140;
@@ -26,38 +25,24 @@ interface VesselCardProps {
   shape: VesselShape;
   /** Defaults to the name of the exceeded limit. */
   statusLabel?: string;
-  /** The tone of the large number. Defaults to the sensor's. */
-  valueTone?: Tone;
   /** Shown below the large number. */
   children?: ReactNode;
 }
 
 /** A detail screen's main card: the drawing, the value, the status in words and the day's trend. */
-export function VesselCard({
-  sensor,
-  shape,
-  statusLabel,
-  valueTone,
-  children,
-}: VesselCardProps): ReactNode {
+export function VesselCard({ sensor, shape, statusLabel, children }: VesselCardProps): ReactNode {
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
-  const tone = getSensorTone(sensor);
-  const numberText = formatter.formatReadingNumber(sensor);
+  const isFullSize = formatter.formatReadingNumber(sensor).length <= MAX_FULL_SIZE_LENGTH;
 
   return (
-    <Card isHero tone={tone} style={styles.card}>
+    <Card isHero tone={getSensorTone(sensor)} style={styles.card}>
       <View style={styles.gauge}>
         <VesselGauge sensor={sensor} shape={shape} scale={getGaugeScale(sensor.kind)} />
       </View>
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <View accessible>
-          <ValueText
-            variant={numberText.length > MAX_FULL_SIZE_LENGTH ? 'heroValue' : 'dialValue'}
-            tone={valueTone ?? tone}
-            number={numberText}
-            unit={formatter.formatUnit(getQuantity(sensor.kind, 'value'))}
-          />
+          <ReadingValue sensor={sensor} variant={isFullSize ? 'dialValue' : 'heroValue'} />
           {children}
         </View>
         <SensorStatusPill

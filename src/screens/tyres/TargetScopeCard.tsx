@@ -6,11 +6,11 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SensorStatusPill } from '../../components/SensorStatusPill';
 import type { LiveSensor } from '../../domain/sensor';
 import type { TargetScope } from '../../domain/tyres';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
+import { SensorStatusPill } from '../sensor/SensorStatusPill';
 import { describeTyre, describeZone } from './tyreText';
 
 interface TargetScopeCardProps {

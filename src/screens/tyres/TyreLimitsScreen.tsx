@@ -6,13 +6,12 @@ import { ZoneBar } from '../../components/gauges/ZoneBar';
 import { getInitialTargetScope, listOtherTyresInScope, listTargetScopes } from '../../domain/tyres';
 import { useServices } from '../../hooks/useServices';
 import { useFormatter, useSensorsOfKind } from '../../hooks/useStores';
-import { getSensorTone } from '../../theme/tones';
 import { LimitsEditorLayout } from '../sensor/LimitsEditorLayout';
 import { LimitsPreviewCard } from '../sensor/LimitsPreviewCard';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
 import { createPreviewSensor, useLimitsEditor } from '../sensor/useLimitsEditor';
 import { TargetScopeCard } from './TargetScopeCard';
-import { describeLimits, describeZone } from './tyreText';
+import { describeZone } from './tyreText';
 
 /** The zone bar's ends as shares of the target, which leave room for both red zones. */
 const SCALE_SHARES = { min: 0.65, max: 1.3 };
@@ -50,13 +49,10 @@ export function TyreLimitsScreen({ vehicle, sensor }: SensorScreenProps<'tyre'>)
       <LimitsPreviewCard
         sensor={previewSensor}
         statusLabel={describeZone(previewSensor, formatter)}
-        limitsSummary={describeLimits(previewSensor, formatter)}
       >
         <ZoneBar
-          value={previewSensor.value ?? 0}
-          limits={previewSensor.limits}
+          sensor={previewSensor}
           scale={{ min: targetBar * SCALE_SHARES.min, max: targetBar * SCALE_SHARES.max }}
-          tone={getSensorTone(previewSensor)}
         />
       </LimitsPreviewCard>
       <NumberStepperCard

@@ -46,7 +46,7 @@ export function TyresDetailScreen({ vehicle, sensor }: SensorScreenProps<'tyre'>
           onPress={openLimits}
         />
       )}
-      <HistoryCard key={sensor.id} sensor={sensor} />
+      <HistoryCard sensor={sensor} />
     </SensorDetailLayout>
   );
 }

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { LiveSensor } from '../../domain/sensor';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
 import { usePalette } from '../../theme/usePalette';
+import { ReadingValue } from '../sensor/ReadingValue';
 import { useSensorNavigation } from '../sensor/useSensorNavigation';
-import { describeTyre } from './tyreText';
-import { WheelReading } from './WheelReading';
+import { describeTyre, describeZone } from './tyreText';
 
 interface WheelButtonProps {
   tyre: LiveSensor<'tyre'>;
@@ -22,7 +23,10 @@ export function WheelButton({ tyre, isSelected, isCompact }: WheelButtonProps): 
   const palette = usePalette();
   const { selectSensor } = useSensorNavigation(tyre);
   const tone = getSensorTone(tyre);
-  const borderColor = palette[isSelected ? TONE_COLORS[tone].graphic : 'outline'];
+  const colors = TONE_COLORS[tone];
+  const borderColor = palette[isSelected ? colors.graphic : 'outline'];
+  // A pressure in psi has one more digit.
+  const isFullSize = !isCompact && formatter.getUnit('pressure') === 'bar';
   return (
     <Card
       role="radio"
@@ -32,12 +36,13 @@ export function WheelButton({ tyre, isSelected, isCompact }: WheelButtonProps): 
       onPress={selectSensor}
       style={[styles.button, isSelected && styles.selected, { borderColor }]}
     >
-      <WheelReading
-        tyre={tyre}
-        alignment="center"
-        variant={isCompact ? 'mediumValue' : 'tileValue'}
-        hasLastSeen={tyre.isStale}
-      />
+      <ReadingValue sensor={tyre} variant={isFullSize ? 'tileValue' : 'mediumValue'} />
+      <AppText variant="caption" color="onSurfaceVariant" isCentered>
+        {formatter.formatPosition(tyre)}
+      </AppText>
+      <AppText variant="captionStrong" color={colors.status} isCentered>
+        {tyre.isStale ? formatter.t('tyres.stale') : describeZone(tyre, formatter)}
+      </AppText>
     </Card>
   );
 }
@@ -46,6 +51,7 @@ export function WheelButton({ tyre, isSelected, isCompact }: WheelButtonProps): 
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.sm,
     paddingHorizontal: 3,

@@ -13,10 +13,11 @@ import { spacing } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palettes';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
 import { LIMITED_FONT_SCALE } from '../../theme/typography';
-import type { WheelAlignment } from './WheelReading';
 
 /** The top view's width with a margin on each side, as a share of its height. */
 const VEHICLE_GAP_RATIO = 0.8;
+
+export type WheelAlignment = 'left' | 'center' | 'right';
 
 type Tyre = LiveSensor<'tyre'>;
 

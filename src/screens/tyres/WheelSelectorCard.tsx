@@ -5,11 +5,11 @@ import { Divider } from 'react-native-paper';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
-import { SensorStatusPill } from '../../components/SensorStatusPill';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useFormatter, useSensorsOfKind } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import type { SensorScreenProps } from '../sensor/SensorScreenProps';
+import { SensorStatusPill } from '../sensor/SensorStatusPill';
 import { describeMargin, describeZone } from './tyreText';
 import { WheelButton } from './WheelButton';
 import { WheelLayout } from './WheelLayout';
@@ -24,7 +24,7 @@ export function WheelSelectorCard({ vehicle, sensor }: SensorScreenProps<'tyre'>
       <View role="radiogroup" aria-label={formatter.t('tyres.title')} style={styles.stack}>
         <WheelLayout
           vehicleType={vehicle.type}
-          vehicleHeight={isCompact ? 108 : 148}
+          vehicleHeight={isCompact ? 100 : 148}
           tyres={tyres}
           renderWheel={(tyre) => (
             <WheelButton tyre={tyre} isSelected={tyre.id === sensor.id} isCompact={isCompact} />

@@ -3,6 +3,7 @@ import type { LiveSensor } from '../../domain/sensor';
 import { findOldestStaleTime } from '../../domain/sensorGroup';
 import { getTyreZone } from '../../domain/tyres';
 import type { Formatter } from '../../i18n/formatter';
+import { describeStatusOrAge } from '../sensor/sensorText';
 
 type Tyre = LiveSensor<'tyre'>;
 
@@ -12,9 +13,7 @@ export function describeZone(tyre: Tyre, { t }: Formatter): string {
 
 /** "Rear left 3.9 bar low", for screen readers. */
 export function describeTyre(tyre: Tyre, formatter: Formatter): string {
-  const status = tyre.isStale
-    ? formatter.formatLastSeen(tyre.lastSeen)
-    : describeZone(tyre, formatter);
+  const status = describeStatusOrAge(tyre, describeZone(tyre, formatter), formatter);
   return [formatter.formatPosition(tyre), formatter.formatSpokenReading(tyre), status].join(' ');
 }
 
@@ -61,12 +60,4 @@ export function describeMargin(tyre: Tyre, formatter: Formatter): string {
 
   const isUnder = (tyre.value ?? 0) < targetBar;
   return t(isUnder ? 'tyres.margins.under' : 'tyres.margins.over', { margin, target });
-}
-
-export function describeLimits({ limits }: Tyre, formatter: Formatter): string {
-  const [veryLow = '', low = '', high = ''] = limits
-    .map(({ threshold }) => threshold)
-    .sort((first, second) => first - second)
-    .map((threshold) => formatter.formatLimit(threshold, 'pressure'));
-  return formatter.t('tyres.editor.limitsSummary', { veryLow, low, high });
 }

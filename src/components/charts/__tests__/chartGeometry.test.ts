@@ -32,7 +32,7 @@ describe('calculateValueAxis', () => {
 });
 
 describe('calculateTimeTicks', () => {
-  it('places 06:00 five hours after midnight when daylight saving starts', () => {
+  it('positions 06:00 five hours after midnight when daylight saving starts', () => {
     const midnight = new Date(2027, 2, 28).getTime();
 
     const ticks = calculateTimeTicks({ startAt: midnight, endAt: midnight + 12 * HOUR_MS }, 'day');
@@ -40,12 +40,12 @@ describe('calculateTimeTicks', () => {
     expect(ticks.map((tick) => (tick - midnight) / HOUR_MS)).toEqual([0, 5, 11]);
   });
 
-  it('marks each midnight of a week', () => {
-    const noon = new Date(2027, 5, 8, 12).getTime();
+  it('marks each noon of a week', () => {
+    const midnight = new Date(2027, 5, 8).getTime();
 
-    const ticks = calculateTimeTicks({ startAt: noon, endAt: noon + 7 * DAY_MS }, 'week');
+    const ticks = calculateTimeTicks({ startAt: midnight, endAt: midnight + 7 * DAY_MS }, 'week');
 
-    expect(ticks.map((tick) => new Date(tick).getDate())).toEqual([9, 10, 11, 12, 13, 14, 15]);
+    expect(ticks.map((tick) => new Date(tick).getHours())).toEqual(Array(7).fill(12));
   });
 });
 

@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createValueFrame } from '../../../../dev/harness/frames';
-import { advanceClock, pressButton, renderOverview } from '../../../__tests__/renderApp';
+import { advanceClock, pressButton } from '../../../__tests__/renderApp';
 import { MINUTE_MS } from '../../../domain/time';
 import { darkPalette } from '../../../theme/palettes';
+import { renderFrames } from '../../sensor/__tests__/renderFrames';
 
 const listNotices = () =>
   screen.queryAllByText(/^The \w+ is below/).map(({ props }) => props.children);
 
-async function renderBattery(percent, volts) {
-  const { sendFrame } = await renderOverview({ hubMode: 'scripted' });
-  await sendFrame(createValueFrame('battery', percent, volts));
-}
+const renderBattery = (percent, volts) => renderFrames(createValueFrame('battery', percent, volts));
 
 describe('tile', () => {
   it.each([

@@ -24,9 +24,18 @@ async function stopDrawbarFor(hub, durationMs) {
   await advanceClock(MINUTE_MS / 6);
 }
 
+function touchChartEnd() {
+  reportLayoutWidth(330);
+  const chart = screen.getByRole('img', { name: 'Chart of the last 24 hours' });
+  const [overlay] = chart.findAll(({ props }) => props.onResponderGrant);
+  fireEvent(overlay, 'responderGrant', { nativeEvent: { locationX: 322 } });
+  return chart;
+}
+
 it.each([
   [78, '60–84 kg suits a 1,200 kg caravan.'],
-  [88, 'Above the recommended range'],
+  [84.04, 'In the recommended range'],
+  [84.4, 'Above the recommended range'],
   [95, 'Add nothing more at the front'],
   [108, 'Move at least 16 kg'],
   [42, 'Move at least 36 kg'],
@@ -46,6 +55,15 @@ it('advises staying close to a maximum that is below 5 % of the laden weight', a
   await sendFrame(createDrawbarFrame(65));
 
   expect(screen.getByText('Stay close to the maximum')).toBeOnTheScreen();
+});
+
+it('shows the minimum beside the margin of a load that is too light', async () => {
+  const { sendFrame } = await renderDetail();
+
+  await sendFrame(createDrawbarFrame(42));
+
+  expect(screen.getByText('Minimum')).toBeOnTheScreen();
+  expect(screen.getByText('60 kg')).toBeOnTheScreen();
 });
 
 it('shows the share of the laden weight', async () => {
@@ -94,13 +112,10 @@ describe('history', () => {
     expect(screen.getByText('130 kg')).toBeOnTheScreen();
   });
 
-  it('shows the time and value under the finger', async () => {
+  it('shows the time and value at the touch position', async () => {
     await renderDetail();
-    reportLayoutWidth(330);
-    const chart = screen.getByRole('img', { name: 'Chart of the last 24 hours' });
-    const [overlay] = chart.findAll(({ props }) => props.onResponderGrant);
 
-    fireEvent(overlay, 'responderGrant', { nativeEvent: { locationX: 322 } });
+    const chart = touchChartEnd();
 
     expect(within(chart).getByText('78 kg')).toBeOnTheScreen();
     expect(within(chart).getByText('09:00')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { setDatabaseReadOnly } from '../../../../dev/harness/phoneDatabase';
 import {
   fillField,
   pressButton,
@@ -105,7 +106,7 @@ it('closes only the editor on a double tap of the save button', async () => {
 
 it('keeps the typed value and says so when the write fails', async () => {
   const { phone } = await renderLimits();
-  await phone.dependencies.database.execute('PRAGMA query_only = ON');
+  await setDatabaseReadOnly(phone, true);
   fillField('Maximum', '90');
 
   await pressButton('Save limits');

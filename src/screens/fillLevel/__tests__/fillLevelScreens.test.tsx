@@ -6,11 +6,11 @@ import {
   fillField,
   openTab,
   pressButton,
-  renderOverview,
   reportLayoutWidth,
 } from '../../../__tests__/renderApp';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { darkPalette } from '../../../theme/palettes';
+import { renderFrames } from '../../sensor/__tests__/renderFrames';
 
 const getTile = (name) => screen.getByRole('button', { name });
 const createBottleFrame = (position, percent) => ({
@@ -18,12 +18,6 @@ const createBottleFrame = (position, percent) => ({
   k: 'gasLevel',
   v: percent,
 });
-
-async function renderFrames(...frames) {
-  const vehicle = await renderOverview({ hubMode: 'scripted' });
-  for (const frame of frames) await vehicle.sendFrame(frame);
-  return vehicle;
-}
 
 describe('tile', () => {
   it.each([

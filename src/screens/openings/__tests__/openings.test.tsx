@@ -94,10 +94,10 @@ describe('guard mode', () => {
       'notifications are off',
       ({ phone }) => phone.services.stores.device.setState({ notificationPermission: 'blocked' }),
     ],
-  ])('turns amber and says that %s', async (reason, createObstacle) => {
+  ])('turns amber and says that %s', async (reason, blockAlerts) => {
     const vehicle = await renderGuardedOverview();
 
-    await act(async () => createObstacle(vehicle));
+    await act(async () => blockAlerts(vehicle));
 
     expect(getGuardSwitch()).toHaveStyle({ backgroundColor: darkPalette.warningSurface });
     expect(screen.getByText(`Cannot alert you: ${reason}`)).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe('detail', () => {
   it('does not claim to know when a state began before the first reading', async () => {
     await renderDetail();
 
-    expect(getRow('Entry door')).toHaveTextContent(/Closed since at least 09:00/);
+    expect(getRow('Entry door')).toHaveTextContent(/Seen closed since 09:00/);
   });
 
   it('opens the readings of the selected opening', async () => {

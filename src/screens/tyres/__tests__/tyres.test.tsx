@@ -38,15 +38,18 @@ describe('tile', () => {
     [3.9, '1 tyre low', 'Rear left · low', 'warningSurface'],
     [3.5, '1 tyre low', 'Rear left · very low', 'criticalSurface'],
     [5.3, '1 tyre high', 'Rear left · high', 'criticalSurface'],
-  ])('shows %d bar as "%s" and "%s" on %s', async (pressureBar, summary, caption, color) => {
-    const { sendFrame } = await renderMotorhome();
+  ])(
+    'shows %d bar as "%s" and "%s" on %s',
+    async (pressureBar, expectedSummary, expectedCaption, expectedColor) => {
+      const { sendFrame } = await renderMotorhome();
 
-    await sendFrame(createTyreFrame('RL', pressureBar));
+      await sendFrame(createTyreFrame('RL', pressureBar));
 
-    expect(getTileText(summary)).toBeOnTheScreen();
-    expect(getTileText(caption)).toBeOnTheScreen();
-    expect(getTile()).toHaveStyle({ backgroundColor: darkPalette[color] });
-  });
+      expect(getTileText(expectedSummary)).toBeOnTheScreen();
+      expect(getTileText(expectedCaption)).toBeOnTheScreen();
+      expect(getTile()).toHaveStyle({ backgroundColor: darkPalette[expectedColor] });
+    },
+  );
 
   it('shows 2.0 bar as 29.0 psi after the unit changes', async () => {
     const { phone, sendFrame } = await renderMotorhome();
@@ -137,6 +140,16 @@ describe('detail', () => {
     await selectOption(name);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('keeps the history period when another tyre is selected', async () => {
+    await renderMotorhome();
+    await pressElement(getTile());
+    await selectOption('7 d');
+
+    await selectOption(/^Rear left/);
+
+    expect(screen.getByRole('img', { name: 'Chart of the last 7 days' })).toBeOnTheScreen();
   });
 
   it('advises checking a high tyre cold', async () => {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { LiveSensor } from '../domain/sensor';
-import { useFormatter } from '../hooks/useStores';
-import { getSensorTone } from '../theme/tones';
-import { StatusPill } from './StatusPill';
+import { StatusPill } from '../../components/StatusPill';
+import type { LiveSensor } from '../../domain/sensor';
+import { useFormatter } from '../../hooks/useStores';
+import { getSensorTone } from '../../theme/tones';
+import { describeStatusOrAge } from './sensorText';
 
 interface SensorStatusPillProps {
   sensor: LiveSensor;
@@ -16,7 +17,7 @@ export function SensorStatusPill({ sensor, label }: SensorStatusPillProps): Reac
   return (
     <StatusPill
       tone={getSensorTone(sensor)}
-      label={sensor.isStale ? formatter.formatLastSeen(sensor.lastSeen) : label}
+      label={describeStatusOrAge(sensor, label, formatter)}
     />
   );
 }

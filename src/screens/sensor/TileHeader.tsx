@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/metrics';
-import { TONE_COLORS, type Tone } from '../theme/tones';
-import { AppText } from './AppText';
-import type { IconName } from './Icon';
-import { IconDisc } from './IconDisc';
-import { StatusPill } from './StatusPill';
+import { AppText } from '../../components/AppText';
+import type { IconName } from '../../components/Icon';
+import { IconDisc } from '../../components/IconDisc';
+import { StatusPill } from '../../components/StatusPill';
+import { spacing } from '../../theme/metrics';
+import { TONE_COLORS, type Tone } from '../../theme/tones';
 
 interface TileHeaderProps {
   icon: IconName;
