@@ -11,6 +11,8 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Stretches the segments. Beside a title, Yoga would let stretching segments fill the row. */
+  isFullWidth?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -18,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isFullWidth,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -31,7 +34,11 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.target,
+              isFullWidth && styles.stretched,
+              pressed && styles.pressed,
+            ]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -58,12 +65,12 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.background,
   },
   target: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     paddingVertical: spacing.xs,
   },
+  stretched: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
