@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
+import { LIMITED_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 
 export interface Stat {
@@ -18,7 +19,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
           <AppText variant="caption" color="onSurfaceVariant" isCentered>
             {label}
           </AppText>
-          <AppText variant="smallValue" isCentered>
+          <AppText variant="smallValue" isCentered maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {value}
           </AppText>
         </View>

@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.gutter,
   },
-  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  // Yoga never wraps a row's only child that can both grow and shrink.
+  text: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
 });

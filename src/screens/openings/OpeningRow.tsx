@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((palette) => ({
   selected: { borderColor: palette.secondary, backgroundColor: palette.background },
   pressed: { opacity: PRESSED_OPACITY },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -107,6 +107,6 @@ const useStyles = createThemedStyles((palette) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   timeline: { height: TIMELINE_HEIGHT },
 }));

@@ -55,7 +55,7 @@ export function BadgeTile({
 
 const styles = StyleSheet.create({
   // "Doors & windows" needs the smaller padding when two tiles share a 360 dp screen.
-  tile: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: 2 },
+  tile: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.xs },
   // The caption is beside the state in a tile that fills its row, and below it otherwise.
   text: {
     flex: 1,
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  state: { flexGrow: 1, flexShrink: 1, minWidth: 96 },
-  caption: { flexShrink: 1, marginRight: 10 },
+  state: { flexGrow: 1, minWidth: 96, maxWidth: '100%' },
+  caption: { flexShrink: 1, marginRight: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { StatusPill } from '../../components/StatusPill';
+import { findExceededLimit } from '../../domain/limits';
 import type { Reading } from '../../domain/reading';
 import { evaluateStatus, type Sensor } from '../../domain/sensor';
 import { isMoreSevere } from '../../domain/status';
@@ -30,6 +31,8 @@ export function ReadingRow({
   const formatter = useFormatter();
   const styles = useStyles();
   const status = evaluateStatus(sensor, reading, false);
+  const colors = TONE_COLORS[status];
+  const isCausedByValue2 = findExceededLimit(sensor.limits, reading)?.field === 'value2';
   const numericReading = { ...sensor, ...reading };
 
   return (
@@ -40,16 +43,25 @@ export function ReadingRow({
       {isMoreSevere(status, 'advisory') && (
         <StatusPill tone={status} label={t(`sensors.statuses.${status}`)} />
       )}
-      {reading.value2 !== null && (
-        <AppText color="onSurfaceVariant" style={styles.value}>
-          {formatter.formatReading(numericReading, 'value2')}
+      <View style={styles.values}>
+        {reading.value2 !== null && (
+          <AppText
+            color={isCausedByValue2 ? colors.caption : 'onSurfaceVariant'}
+            style={styles.value}
+          >
+            {formatter.formatReading(numericReading, 'value2')}
+          </AppText>
+        )}
+        <AppText
+          variant="bodyStrong"
+          color={isCausedByValue2 ? 'onSurface' : colors.value}
+          style={styles.value}
+        >
+          {reading.state
+            ? t(`sensors.states.${reading.state}`)
+            : formatter.formatReading(numericReading)}
         </AppText>
-      )}
-      <AppText variant="bodyStrong" color={TONE_COLORS[status].value} style={styles.value}>
-        {reading.state
-          ? t(`sensors.states.${reading.state}`)
-          : formatter.formatReading(numericReading)}
-      </AppText>
+      </View>
     </View>
   );
 }
@@ -60,6 +72,7 @@ const useStyles = createThemedStyles((palette) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    justifyContent: 'flex-end',
     columnGap: spacing.gap,
     minHeight: 48,
     paddingVertical: spacing.sm,
@@ -76,5 +89,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderBottomRightRadius: radii.card,
   },
   time: { flexGrow: 1, fontVariant: ['tabular-nums'] },
+  values: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   value: { fontVariant: ['tabular-nums'] },
 }));

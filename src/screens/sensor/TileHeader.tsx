@@ -35,7 +35,13 @@ export const TileHeader = memo(function TileHeader({
 });
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  name: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  name: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm },
   title: { flexShrink: 1 },
 });

@@ -33,6 +33,7 @@ export function TargetScopeCard({
     <Card style={styles.card}>
       <CardHeader title={t('tyres.editor.scope')} />
       <SegmentedControl
+        isFullWidth
         label={t('tyres.editor.scope')}
         options={scopes.map((value) => ({ value, label: t(`tyres.editor.scopes.${value}`) }))}
         value={scope}
@@ -60,6 +61,12 @@ export function TargetScopeCard({
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  reading: { flexGrow: 1, flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  reading: { maxWidth: '100%' },
 });

@@ -7,10 +7,17 @@ import type { LiveSensor } from '../../domain/sensor';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
+import type { TextVariant } from '../../theme/typography';
 import { usePalette } from '../../theme/usePalette';
 import { ReadingValue } from '../sensor/ReadingValue';
 import { useSensorNavigation } from '../sensor/useSensorNavigation';
 import { describeTyre, describeZone } from './tyreText';
+
+/** Returns the largest size at which `numberText` and its unit fit on one line of a button. */
+function getValueVariant(numberText: string, isCompact: boolean): TextVariant {
+  if (isCompact) return numberText.length > 4 ? 'smallValue' : 'mediumValue';
+  return numberText.length > 3 ? 'mediumValue' : 'tileValue';
+}
 
 interface WheelButtonProps {
   tyre: LiveSensor<'tyre'>;
@@ -25,8 +32,7 @@ export function WheelButton({ tyre, isSelected, isCompact }: WheelButtonProps): 
   const tone = getSensorTone(tyre);
   const colors = TONE_COLORS[tone];
   const borderColor = palette[isSelected ? colors.graphic : 'outline'];
-  // A pressure in psi has one more digit.
-  const isFullSize = !isCompact && formatter.getUnit('pressure') === 'bar';
+  const variant = getValueVariant(formatter.formatReadingNumber(tyre), isCompact);
   return (
     <Card
       role="radio"
@@ -36,7 +42,7 @@ export function WheelButton({ tyre, isSelected, isCompact }: WheelButtonProps): 
       onPress={selectSensor}
       style={[styles.button, isSelected && styles.selected, { borderColor }]}
     >
-      <ReadingValue sensor={tyre} variant={isFullSize ? 'tileValue' : 'mediumValue'} />
+      <ReadingValue sensor={tyre} variant={variant} />
       <AppText variant="caption" color="onSurfaceVariant" isCentered>
         {formatter.formatPosition(tyre)}
       </AppText>

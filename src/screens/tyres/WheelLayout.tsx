@@ -66,8 +66,12 @@ export function WheelLayout({
             const [leftTyre, rightTyre] = AXLES[axle].map(findTyre);
             return (
               <View key={axle} style={[styles.axle, axleStyle]}>
-                <View style={styles.wheel}>{leftTyre && renderWheel(leftTyre, 'right')}</View>
-                <View style={styles.wheel}>{rightTyre && renderWheel(rightTyre, 'left')}</View>
+                <View style={styles.wheel}>
+                  {leftTyre && renderWheel(leftTyre, hasVehicle ? 'right' : 'center')}
+                </View>
+                <View style={styles.wheel}>
+                  {rightTyre && renderWheel(rightTyre, hasVehicle ? 'left' : 'center')}
+                </View>
               </View>
             );
           })}

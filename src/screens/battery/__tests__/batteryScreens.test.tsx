@@ -47,6 +47,16 @@ describe('detail', () => {
     expect(listNotices()).toEqual(expectedNotices);
   });
 
+  it('colours only the value that caused the status in the list of readings', async () => {
+    await renderBattery(86, 11.6);
+    await pressButton(/^Battery,/);
+
+    await pressButton('All readings');
+
+    expect(screen.getByText('11.6 V')).toHaveStyle({ color: darkPalette.critical });
+    expect(screen.getByText('86%')).toHaveStyle({ color: darkPalette.onSurface });
+  });
+
   it('gives no advice for a stale reading', async () => {
     await renderBattery(9, 11.6);
     await advanceClock(11 * MINUTE_MS);
