@@ -5,8 +5,8 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { createAppLifecycle } from '../../src/adapters/createAppLifecycle';
 import { createAuthBrowser } from '../../src/adapters/createAuthBrowser';
+import { createDatabaseOpener } from '../../src/adapters/createDatabaseOpener';
 import { getPhoneLocale } from '../../src/adapters/getPhoneLocale';
-import { openSqliteDatabase } from '../../src/adapters/openSqliteDatabase';
 import type { CrashReporter } from '../../src/platform/CrashReporter';
 import type { Dependencies } from '../../src/platform/Dependencies';
 import type { HubTransport } from '../../src/platform/HubTransport';
@@ -56,7 +56,7 @@ export function createBrowserDependencies(
     notifier: createRecordingNotifier(),
     crashReporter: consoleCrashReporter,
     // SQLite opens in one window at a time, so the popup stays on the splash screen until it closes.
-    openDatabase: isPasskeyPopup ? () => new Promise(() => {}) : openSqliteDatabase,
+    openDatabase: isPasskeyPopup ? () => new Promise(() => {}) : createDatabaseOpener(),
     secureStorage: unencryptedSecureStorage,
     keyValueStorage: AsyncStorage,
     appLifecycle: createAppLifecycle(),

@@ -10,13 +10,13 @@ import { parseBuildSettings } from './buildSettings';
 import { createCrashReporter } from './crashReports/createCrashReporter';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createAuthBrowser } from './createAuthBrowser';
+import { createDatabaseOpener } from './createDatabaseOpener';
 import { createDeviceControls } from './createDeviceControls';
 import { createForegroundService } from './createForegroundService';
 import { createSecureStorage } from './createSecureStorage';
 import { createTiltSensor } from './createTiltSensor';
 import { getPhoneLocale } from './getPhoneLocale';
 import { createNotifier } from './notifications/createNotifier';
-import { openSqliteDatabase } from './openSqliteDatabase';
 
 /** Starts crash reporting and notification handling. It prompts for no permission. */
 export function createPhoneDependencies(): Dependencies {
@@ -29,7 +29,7 @@ export function createPhoneDependencies(): Dependencies {
     hubTransport: createBleHubTransport(hubGattProfile, appLifecycle, crashReporter),
     notifier: createNotifier(createI18n().t, crashReporter),
     crashReporter,
-    openDatabase: openSqliteDatabase,
+    openDatabase: createDatabaseOpener(),
     secureStorage: createSecureStorage(),
     keyValueStorage: AsyncStorage,
     appLifecycle,
