@@ -27,14 +27,13 @@ export function createSignInService(
     signInWithCode: async (email, code) => completeSignIn(await api.verifyCode(email, code)),
 
     async signInWithPasskey() {
-      // The browser reports a page that failed to load as cancelled. This call tells the two apart.
-      const healthCheck = api.checkHealth();
-      const outcome = await openPasskeyPage(context, {});
-      if (outcome.result === 'success')
-        return completeSignIn(await api.exchangeGrant(outcome.data));
+      // The browser reports a page that failed to load as cancelled, which would hide the cause.
+      const health = await api.checkHealth();
+      if (health.result !== 'success') return health;
 
-      const health = await healthCheck;
-      return health.result === 'offline' ? health : outcome;
+      const outcome = await openPasskeyPage(context, {});
+      if (outcome.result !== 'success') return outcome;
+      return completeSignIn(await api.exchangeGrant(outcome.data));
     },
   };
 }

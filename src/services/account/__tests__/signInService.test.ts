@@ -37,13 +37,12 @@ describe('signInWithCode', () => {
 });
 
 describe('signInWithPasskey', () => {
-  it('opens the passkey page in the same tick', async () => {
+  it('opens the passkey page without a ticket', async () => {
     const { signInWithPasskey, authorize } = await setUpSignedOut();
 
-    const attempt = signInWithPasskey();
+    await signInWithPasskey();
 
     expect(authorize).toHaveBeenCalledWith('https://api.example.com/passkey', {});
-    await attempt;
   });
 
   it('exchanges the grant for a session', async () => {
@@ -56,14 +55,23 @@ describe('signInWithPasskey', () => {
   });
 
   it.each([
-    [{ status: 200 }, 'cancelled'],
     ['offline', 'offline'],
-  ])('with the health reply %j returns a closed page as %s', async (reply, expectedResult) => {
+    ['serverError', createErrorReply(503, 'service_unavailable')],
+  ])('returns %s without opening the page', async (expectedResult, healthReply) => {
     const { signInWithPasskey, api, authorize } = await setUpSignedOut();
-    api.setReply('GET /health', reply);
+    api.setReply('GET /health', healthReply);
+
+    const outcome = await signInWithPasskey();
+
+    expect(outcome).toEqual({ result: expectedResult });
+    expect(authorize).not.toHaveBeenCalled();
+  });
+
+  it('returns a closed page as cancelled', async () => {
+    const { signInWithPasskey, authorize } = await setUpSignedOut();
     authorize.mockResolvedValue(null);
 
-    expect(await signInWithPasskey()).toEqual({ result: expectedResult });
+    expect(await signInWithPasskey()).toEqual({ result: 'cancelled' });
   });
 
   it('returns an error of the browser as passkeyFailed', async () => {
