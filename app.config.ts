@@ -46,6 +46,8 @@ const PLUGINS: ExpoConfig['plugins'] = [
       sounds: ['./assets/silence.wav'],
     },
   ],
+  // A right-to-left layout would swap the left and right wheels in the tyre and level diagrams.
+  ['expo-localization', { supportsRTL: false }],
   ['expo-sensors', { motionPermission: MOTION_PURPOSE }],
   ['expo-secure-store', { faceIDPermission: false }],
   [

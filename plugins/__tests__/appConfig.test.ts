@@ -24,16 +24,25 @@ const getAttributes = (elements) => elements.map((element) => element.$);
 const getShortName = (attributes) => attributes['android:name'].replace('android.permission.', '');
 
 let manifest;
+let androidStrings;
 let ios;
 
 beforeAll(() => {
   const nativeConfig = introspectProductionConfig('https://api.example.com');
   manifest = nativeConfig.android.manifest.manifest;
+  androidStrings = nativeConfig.android.strings.resources.string;
   ios = nativeConfig.ios;
 });
 
 it('fails the production profile without an HTTPS API address', () => {
   expect(() => introspectProductionConfig('')).toThrow('API_URL must be an https:// URL');
+});
+
+it('turns off right-to-left layout on both platforms', () => {
+  const settingName = 'ExpoLocalization_supportsRTL';
+
+  expect(androidStrings.find((element) => element.$.name === settingName)._).toBe('false');
+  expect(ios.infoPlist[settingName]).toBe(false);
 });
 
 describe('the Android manifest', () => {

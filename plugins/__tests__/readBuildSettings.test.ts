@@ -22,6 +22,7 @@ it('treats empty variables as unset', () => {
 
 it.each([
   [{ API_URL: 'api.example.com' }, 'apiUrl'],
+  [{ API_URL: 'https://example.com/api' }, 'apiUrl'],
   [{ BUGSNAG_API_KEY: 'your-key' }, 'bugsnagApiKey'],
   [{ HUB_SERVICE_UUID: 'ffe0' }, 'serviceUuid'],
   [{ HUB_PAIRING_CHARACTERISTIC_UUID: 'ffe1' }, 'pairingCharacteristicUuid'],

@@ -3,7 +3,10 @@ import * as z from 'zod/mini';
 const uuidSchema = z.guid('must be a 128-bit UUID');
 
 const buildSettingsSchema = z.object({
-  apiUrl: z.string().check(z.regex(/^https?:\/\/[^\s/]\S*$/, 'must be an http(s):// URL')),
+  // The passkey page and its assets are served from the root of the origin.
+  apiUrl: z
+    .string()
+    .check(z.regex(/^https?:\/\/[^\s/?#]+\/?$/, 'must be an http(s):// URL without a path')),
   bugsnagApiKey: z.optional(
     z.string().check(z.regex(/^[\da-f]{32}$/i, 'must be 32 hexadecimal digits')),
   ),
@@ -20,5 +23,5 @@ export type BuildSettings = z.infer<typeof buildSettingsSchema>;
 export function parseBuildSettings(extra: unknown): BuildSettings {
   const result = buildSettingsSchema.safeParse(extra);
   if (!result.success) throw new Error(`Invalid build settings:\n${z.prettifyError(result.error)}`);
-  return { ...result.data, apiUrl: result.data.apiUrl.replace(/\/+$/, '') };
+  return { ...result.data, apiUrl: result.data.apiUrl.replace(/\/$/, '') };
 }
