@@ -12,10 +12,7 @@ function runUntilStopped(): Promise<void> {
 }
 
 async function startService({ title, body }: ForegroundServiceNotification): Promise<void> {
-  if (BackgroundActions.isRunning()) {
-    await BackgroundActions.updateNotification({ taskTitle: title, taskDesc: body });
-    return;
-  }
+  if (BackgroundActions.isRunning()) return;
   await BackgroundActions.start(runUntilStopped, {
     taskName: 'HubMonitoring',
     taskTitle: title,

@@ -8,7 +8,7 @@ export function getPhoneLocale(): string {
 
   const subtags = [languageCode || 'en'];
   // On Xiaomi phones the region is a free-form system property.
-  if (regionCode?.match(/^[A-Z]{2}$/)) subtags.push(regionCode);
+  if (regionCode?.match(/^([A-Z]{2}|\d{3})$/)) subtags.push(regionCode);
   if (uses24hourClock !== null) subtags.push(uses24hourClock ? 'u-hc-h23' : 'u-hc-h12');
   return subtags.join('-');
 }

@@ -1,5 +1,5 @@
 import { createAppLifecycle } from '../createAppLifecycle';
-import { mockAppState } from './testDoubles';
+import { mockAppState } from './mockAppState';
 
 it.each([
   ['active', true],

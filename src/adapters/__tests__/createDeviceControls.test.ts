@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+import { createRecordingCrashReporter } from '../../../dev/fakes/recordingCrashReporter';
 import { createDeviceControls } from '../createDeviceControls';
-import { createCrashReporterSpy } from './testDoubles';
 
 jest.mock('expo-keep-awake');
 
@@ -14,7 +14,7 @@ it.each([
   const activeTags = new Set();
   activateKeepAwakeAsync.mockImplementation(async (tag) => activeTags.add(tag));
   deactivateKeepAwake.mockImplementation(async (tag) => activeTags.delete(tag));
-  const controls = createDeviceControls(createCrashReporterSpy());
+  const controls = createDeviceControls(createRecordingCrashReporter());
   const releaseFunctions = [controls.keepScreenAwake(), controls.keepScreenAwake()];
 
   releaseFunctions.slice(0, releaseCount).forEach((releaseScreen) => releaseScreen());
@@ -27,10 +27,10 @@ it('reports a refused wake lock once', async () => {
   const error = new Error('No current activity');
   activateKeepAwakeAsync.mockRejectedValue(error);
   deactivateKeepAwake.mockRejectedValue(error);
-  const crashReporter = createCrashReporterSpy();
+  const crashReporter = createRecordingCrashReporter();
 
   createDeviceControls(crashReporter).keepScreenAwake()();
   await flushPromises();
 
-  expect(crashReporter.reportError.mock.calls).toEqual([[error, 'keepAwake.activate']]);
+  expect(crashReporter.reports).toEqual([{ error, context: 'keepAwake.activate' }]);
 });

@@ -11,7 +11,7 @@ let service;
 
 beforeEach(() => {
   jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
-  Object.assign(nativeModule, { start: jest.fn(), stop: jest.fn(), updateNotification: jest.fn() });
+  Object.assign(nativeModule, { start: jest.fn(), stop: jest.fn() });
   service = createForegroundService();
 });
 

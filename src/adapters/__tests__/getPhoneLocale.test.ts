@@ -7,6 +7,7 @@ jest.mock('expo-localization');
 it.each([
   ['en', 'US', true, 'en-US-u-hc-h23'],
   ['en', 'DE', false, 'en-DE-u-hc-h12'],
+  ['en', '150', true, 'en-150-u-hc-h23'],
   ['de', 'EEA', true, 'de-u-hc-h23'],
   [null, null, null, 'en'],
 ])('combines %s, %s and 24-hour %s into %s', (languageCode, regionCode, uses24hourClock, tag) => {

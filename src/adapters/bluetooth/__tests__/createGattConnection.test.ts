@@ -24,7 +24,7 @@ describe('cancellation', () => {
 
     expect(attempt.error.errorCode).toBe(BleErrorCode.OperationCancelled);
     expect(hub.pendingConnect).toBeNull();
-    expect(crashReporter.reportError).not.toHaveBeenCalled();
+    expect(crashReporter.reports).toEqual([]);
   });
 
   it('cancels a connect that the first cancellation overtook', async () => {

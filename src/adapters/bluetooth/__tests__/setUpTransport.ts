@@ -3,7 +3,8 @@ import { HUB_ID, installFakeBleModule, PAIRING_CODE, PROFILE } from './fakeBleMo
 
 import { PermissionsAndroid, Platform } from 'react-native';
 
-import { createCrashReporterSpy, mockAppState } from '../../__tests__/testDoubles';
+import { createRecordingCrashReporter } from '../../../../dev/fakes/recordingCrashReporter';
+import { mockAppState } from '../../__tests__/mockAppState';
 import { createAppLifecycle } from '../../createAppLifecycle';
 import { BleManager } from '../bleLibrary';
 import { createBleHubTransport } from '../createBleHubTransport';
@@ -28,7 +29,7 @@ export function setUpTransport({ androidApiLevel = 34 } = {}) {
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
   const setAppState = mockAppState('active');
   const bleModule = installFakeBleModule();
-  const crashReporter = createCrashReporterSpy();
+  const crashReporter = createRecordingCrashReporter();
   const transport = createBleHubTransport(PROFILE, createAppLifecycle(), crashReporter);
 
   /** The returned object gets `value` or `error` when the attempt settles. */

@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createRecordingCrashReporter } from '../../../../dev/fakes/recordingCrashReporter';
 import { createI18n } from '../../../i18n/createI18n';
-import { createCrashReporterSpy } from '../../__tests__/testDoubles';
 import { createNotifier } from '../createNotifier';
 
 jest.mock('expo-notifications', () => ({
@@ -35,7 +35,7 @@ const GAS_LEAK = {
 beforeEach(() => jest.resetAllMocks());
 
 function setUpNotifier() {
-  return createNotifier(createI18n().t, createCrashReporterSpy());
+  return createNotifier(createI18n().t, createRecordingCrashReporter());
 }
 
 async function postNotification({ isMuted = false, ...fields } = {}) {

@@ -1,9 +1,5 @@
 import { AppState } from 'react-native';
 
-export function createCrashReporterSpy() {
-  return { reportError: jest.fn(), logDroppedFrame: jest.fn(), clearStoredData: jest.fn() };
-}
-
 /** Gives React Native's AppState mock a state, and returns the function that changes it. */
 export function mockAppState(initialStatus) {
   const listeners = new Set();
