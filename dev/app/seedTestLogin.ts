@@ -58,16 +58,19 @@ export function seedTestLoginOnSignIn(
 ): void {
   const { keyValueStorage, crashReporter } = dependencies;
 
-  async function seedOnce(userId: string): Promise<void> {
+  async function seedVehicles(userId: string): Promise<void> {
     const markerKey = `seeded.${userId}`;
     if ((await keyValueStorage.getItem(markerKey)) !== null) return;
     await keyValueStorage.setItem(markerKey, 'true');
     await insertSampleVehicles(dependencies, userId);
-    await monitoring.startMonitoring(userId);
+    const isStillSignedIn = stores.session.getState().session?.user.id === userId;
+    if (isStillSignedIn) await monitoring.startMonitoring(userId);
   }
 
   stores.session.subscribe(({ session }, previousState) => {
     if (session === previousState.session || session?.user.email !== TEST_LOGIN.email) return;
-    seedOnce(session.user.id).catch((error) => crashReporter.reportError(error, 'testLogin.seed'));
+    seedVehicles(session.user.id).catch((error) =>
+      crashReporter.reportError(error, 'testLogin.seed'),
+    );
   });
 }

@@ -2,12 +2,12 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-import { requireFreePort } from '../server/ports';
+import { DEV_API_PORT } from '../devApiPort';
+import { requireFreePort } from '../server/requireFreePort';
 import { startDevApi } from '../server/startDevApi';
 import { SIMULATED_HUBS } from '../simulator/simulatedHubs';
 import { TEST_LOGIN } from '../testLogin';
 
-const API_PORT = 3000;
 const METRO_PORT = 8081;
 const WEB_ORIGIN = `http://localhost:${METRO_PORT}`;
 
@@ -36,7 +36,7 @@ function startMetro(): ChildProcess {
 async function main(): Promise<void> {
   await requireFreePort(METRO_PORT);
   const api = await startDevApi({
-    port: API_PORT,
+    port: DEV_API_PORT,
     host: '0.0.0.0',
     databaseName: 'hitchlight_dev',
     webOrigin: WEB_ORIGIN,

@@ -3,7 +3,7 @@ import { generateRandomCode } from '../../server/src/secrets';
 import { startServer } from '../../server/src/startServer';
 import { TEST_LOGIN } from '../testLogin';
 import { createDevDatabase } from './devDatabase';
-import { requireFreePort } from './ports';
+import { requireFreePort } from './requireFreePort';
 import { type ReceivedMail, startSmtpInbox } from './smtpInbox';
 
 /** High enough that no developer, test run or benchmark is locked out. */

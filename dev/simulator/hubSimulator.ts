@@ -54,12 +54,8 @@ export function createHubSimulator(): HubSimulator {
     const offset = Math.sin((2 * Math.PI * (Date.now() - startedAt)) / DRIFT_PERIOD_MS);
     for (const frame of hub.definition.frames) {
       const amplitude = DRIFT_AMPLITUDES[frame.k];
-      if (
-        !amplitude ||
-        frame.v === undefined ||
-        fixedSensorIds.get(hub.definition.id)?.has(frame.s)
-      )
-        continue;
+      const isFixed = fixedSensorIds.get(hub.definition.id)?.has(frame.s);
+      if (!amplitude || frame.v === undefined || isFixed) continue;
       hub.sendFrame({ ...frame, v: roundDecimal(frame.v + amplitude * offset, 2) });
     }
   }

@@ -5,7 +5,7 @@ import { Client } from 'pg';
 import type { SMTPServerOptions } from 'smtp-server';
 
 import { createDevDatabase } from '../../../../dev/server/devDatabase';
-import { requireFreePort } from '../../../../dev/server/ports';
+import { requireFreePort } from '../../../../dev/server/requireFreePort';
 import { type ReceivedMail, startSmtpInbox } from '../../../../dev/server/smtpInbox';
 import { parseConfig } from '../../config';
 import { generateRandomCode } from '../../secrets';
