@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createFakeAppLifecycle } from '../../dev/fakes/fakeAppLifecycle';
 import { createTestPhone, flushPromises } from '../../dev/harness/testPhone';
@@ -7,7 +8,13 @@ import { createSimulatedHub } from '../../dev/simulator/simulatedHub';
 import { CARAVAN_HUB, SIMULATED_HUBS } from '../../dev/simulator/simulatedHubs';
 import { createApp } from '../createApp';
 
-const TRANSITION_DURATION_MS = 600;
+export const TRANSITION_DURATION_MS = 600;
+/** Replaces the presets' window, which has a font scale of 2. */
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+export function setWindow(changes = {}) {
+  act(() => Dimensions.set({ window: { ...PHONE_WINDOW, ...changes } }));
+}
 
 /** Runs the timers that are due within `durationMs`, and renders what they change. */
 export async function advanceClock(durationMs) {
@@ -21,6 +28,7 @@ export async function createPhone({ hubMode = 'repeating', overrides = {} } = {}
     now: new Date(2027, 5, 15, 9, 0),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
+  setWindow();
   const hubs = SIMULATED_HUBS.map((definition) => createSimulatedHub(definition, hubMode));
   const phone = await createTestPhone(hubs, overrides);
   const getHub = (definition) => hubs.find((hub) => hub.definition === definition);

@@ -1,17 +1,17 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useIsInteractive } from '../hooks/useIsInteractive';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/metrics';
 import { AppButton, type ButtonVariant } from './AppButton';
 import { AppText } from './AppText';
 import { GasLeakBanners } from './layout/GasLeakBanners';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export interface DialogAction {
   label: string;
@@ -33,18 +33,6 @@ interface AppDialogProps {
 interface DialogContentProps extends AppDialogProps {
   /** Defaults to false, so that a tap outside the dialog discards no typed text. */
   canDismissOnBackdrop?: boolean;
-}
-
-/** False at first, so that a double tap that opens a dialog does not also confirm or dismiss it. */
-function useIsInteractive(): boolean {
-  const [isInteractive, setIsInteractive] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return isInteractive;
 }
 
 /** A dialog that is open while it is mounted. */
@@ -75,6 +63,7 @@ export function DialogContent({
   const keyboardHeight = useKeyboardState(({ height }) => height);
   const marginBottom = Math.max(insets.bottom, keyboardHeight);
   const maxHeight = useWindowDimensions().height - insets.top - marginBottom - spacing.xl;
+  const hasLargeText = useHasLargeText();
   const isInteractive = useIsInteractive();
   const isPending = actions.some((action) => action.isPending);
 
@@ -96,7 +85,7 @@ export function DialogContent({
       >
         {/* The backdrop dims the screen's own banner, and a tall dialog covers it. */}
         <GasLeakBanners />
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={hasLargeText ? 'heading' : 'title'}>
           {title}
         </AppText>
         <AppText color="onSurfaceVariant">{message}</AppText>

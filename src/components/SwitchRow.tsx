@@ -44,6 +44,7 @@ export function SwitchRow({
             color={palette.switchThumb}
             thumbColor={palette.switchThumb}
             trackColor={{ true: palette[onColor], false: palette.outline }}
+            ios_backgroundColor={palette.outline}
             style={isLocked && styles.locked}
           />
         </View>

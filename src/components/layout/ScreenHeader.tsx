@@ -9,6 +9,9 @@ import { AppText } from '../AppText';
 import { LiveIndicator } from '../LiveIndicator';
 import { RoundButton } from '../RoundButton';
 
+/** A longer title, such as a long nickname, takes the smaller heading size. */
+const MAX_TITLE_LENGTH = 22;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -45,7 +48,7 @@ export function ScreenHeader({
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant="title"
+          variant={title.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
           numberOfLines={2}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
@@ -57,7 +60,7 @@ export function ScreenHeader({
             <AppText
               variant="label"
               color="onSurfaceVariant"
-              numberOfLines={2}
+              numberOfLines={3}
               maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               style={styles.subtitle}
             >

@@ -1,7 +1,7 @@
 export const level = {
   title: 'Level',
   subtitles: { hub: '{{nickname}} · vehicle sensor', phone: '{{nickname}} · this phone' },
-  agedSubtitle: 'Vehicle sensor · {{age}}',
+  sources: { hub: 'Vehicle sensor', phone: 'This phone' },
   secondsAgo: '{{seconds}} s ago',
   minutesAgo: '{{minutes}} min ago',
   gauge: {

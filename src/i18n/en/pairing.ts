@@ -45,9 +45,9 @@ export const pairing = {
     unnamedHub: 'Sensor hub',
     alreadyPaired: 'Already paired as {{nickname}}',
     signals: {
-      strong: 'Strong signal · {{rssi}} dBm',
-      fair: 'Fair signal · {{rssi}} dBm',
-      weak: 'Weak signal · {{rssi}} dBm',
+      strong: 'Strong signal · {{rssi}}\u00A0dBm',
+      fair: 'Fair signal · {{rssi}}\u00A0dBm',
+      weak: 'Weak signal · {{rssi}}\u00A0dBm',
       unknown: 'Signal strength unknown',
     },
     problems: {

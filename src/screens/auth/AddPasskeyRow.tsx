@@ -15,6 +15,9 @@ export function AddPasskeyRow({ email }: { email: string }): ReactNode {
 
   const { run, isPending } = useAsyncAction('account.addPasskey', async () => {
     const outcome = await account.addPasskey();
+    // Sign-in replaces this screen, and explains the expiry itself.
+    if (outcome.result === 'sessionExpired') return;
+
     if (outcome.result === 'success') {
       showSnackbar({ text: t('account.passkey.added') });
     } else if (outcome.result !== 'cancelled') {

@@ -16,6 +16,7 @@ const FEATURES = [
 ] as const;
 
 const NOTICE_HEIGHT = 100;
+const MIN_HEIGHT_FOR_TAGLINE = 340;
 const MIN_HEIGHT_FOR_LOGO = 500;
 const MIN_HEIGHT_FOR_FEATURES = 620;
 
@@ -30,9 +31,11 @@ export function SignInHero({ hasNotice }: { hasNotice: boolean }): ReactNode {
     <View style={styles.hero}>
       {availableHeight >= MIN_HEIGHT_FOR_LOGO && <Logo size={88} />}
       <Wordmark fontSize={34} />
-      <AppText color="onSurfaceVariant" isCentered>
-        {t('auth.tagline')}
-      </AppText>
+      {availableHeight >= MIN_HEIGHT_FOR_TAGLINE && (
+        <AppText color="onSurfaceVariant" isCentered>
+          {t('auth.tagline')}
+        </AppText>
+      )}
       {availableHeight >= MIN_HEIGHT_FOR_FEATURES && (
         <View style={styles.features}>
           {FEATURES.map(({ name, icon }) => (

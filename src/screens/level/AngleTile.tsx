@@ -21,6 +21,8 @@ import { LEVEL_TONES } from './levelTones';
 const MIN_TILE_WIDTH = 130;
 const MAX_SIDE_VIEW_WIDTH = 104;
 const MAX_REAR_VIEW_SIZE = 44;
+/** Keeps the rear view in proportion to the side view in a narrow tile. */
+const REAR_VIEW_WIDTH_SHARE = 0.6;
 
 /** A true tilt of one or two degrees is invisible in a small illustration. */
 const TILT_EXAGGERATION = 3;
@@ -88,7 +90,7 @@ export const AngleTile = memo(function AngleTile({
           ) : (
             <TiltedView clockwiseDegrees={drawnDegrees}>
               <VehicleRearView
-                size={Math.min(illustrationWidth, MAX_REAR_VIEW_SIZE)}
+                size={Math.min(illustrationWidth * REAR_VIEW_WIDTH_SHARE, MAX_REAR_VIEW_SIZE)}
                 lightColor={colors.graphic}
               />
             </TiltedView>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { RoundButton } from '../../components/RoundButton';
 import type { Vehicle } from '../../domain/vehicle';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { LevelInput } from './useLevelInput';
 import { useReadingAge } from './useReadingAge';
 
@@ -17,15 +18,21 @@ export function LevelHeader({ vehicle, input }: LevelHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const age = useReadingAge(input.source === 'hub' ? input.sensor : undefined);
-  // The age replaces the nickname, which can be long enough to truncate it.
-  const subtitle = age
-    ? t('level.agedSubtitle', { age })
-    : t(`level.subtitles.${input.source}`, { nickname: vehicle.nickname });
+  const isCompact = useIsCompact();
+
+  /** Omits the nickname where it would crowd out the source or the age. */
+  function getSubtitle(): string {
+    if (input.state === 'unavailable') return vehicle.nickname;
+    const sourceName = t(`level.sources.${input.source}`);
+    if (age) return t('common.pair', { first: sourceName, second: age });
+    if (isCompact) return sourceName;
+    return t(`level.subtitles.${input.source}`, { nickname: vehicle.nickname });
+  }
 
   return (
     <ScreenHeader
       title={t('level.title')}
-      subtitle={input.state === 'unavailable' ? vehicle.nickname : subtitle}
+      subtitle={getSubtitle()}
       isLive={input.state === 'live'}
       action={
         <RoundButton

@@ -6,14 +6,17 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
 
 function NoteRow({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.note}>
-      <Icon name={icon} />
+      {!hasLargeText && <Icon name={icon} />}
       <AppText variant="detail" color="onSurfaceVariant" style={styles.noteText}>
         {text}
       </AppText>

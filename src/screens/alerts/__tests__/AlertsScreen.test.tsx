@@ -1,5 +1,4 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { createDrawbarFrame, createValueFrame } from '../../../../dev/harness/frames';
 import { MOTORHOME_HUB } from '../../../../dev/simulator/simulatedHubs';
@@ -9,6 +8,7 @@ import {
   pressButton,
   renderApp,
   renderOverview,
+  setWindow,
 } from '../../../__tests__/renderApp';
 import { setNotificationPermission } from '../../../__tests__/setNotificationPermission';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time';
@@ -107,8 +107,8 @@ describe('acknowledging', () => {
   });
 
   it.each([320, 390])('applies to all events from the header at %d dp', async (width) => {
-    Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
     await renderTwoAlerts();
+    setWindow({ width });
 
     await pressButton('Acknowledge all');
 

@@ -52,6 +52,7 @@ describe('Add a passkey', () => {
 
     expect(queryEmailField()).toBeOnTheScreen();
     expect(screen.getByText('Alarms have stopped')).toBeOnTheScreen();
+    expect(screen.getAllByText(/Your sign-in has expired/)).toHaveLength(1);
   });
 });
 

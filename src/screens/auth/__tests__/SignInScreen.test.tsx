@@ -13,6 +13,7 @@ import {
   pressButton,
   pressButtonTwice,
   renderApp,
+  TRANSITION_DURATION_MS,
 } from '../../../__tests__/renderApp';
 
 const EMAIL = 'owner@example.com';
@@ -36,7 +37,7 @@ async function renderCodeStep() {
 
 async function enterCode(text) {
   fillField('Sign-in code', text);
-  await advanceClock(600);
+  await advanceClock(TRANSITION_DURATION_MS);
 }
 
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
@@ -173,7 +174,7 @@ describe('the code step', () => {
     const handleBackPress = jest.fn(addEventListener.mock.lastCall[1]);
 
     await act(async () => handleBackPress());
-    await advanceClock(600);
+    await advanceClock(TRANSITION_DURATION_MS);
 
     expect(handleBackPress).toHaveReturnedWith(true);
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(EMAIL);

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDrawbarFrame } from '../../../../dev/harness/frames';
 import { setDatabaseReadOnly } from '../../../../dev/harness/phoneDatabase';
 import { MOTORHOME_HUB } from '../../../../dev/simulator/simulatedHubs';
 import {
+  advanceClock,
   fillField,
   openTab,
   pressButton,
@@ -46,6 +47,16 @@ describe('reference', () => {
     await pressButton('Undo');
 
     expect(getVehicle().levelReferences).toEqual({});
+  });
+
+  it('stays set when the second tap of a double tap hits Undo', async () => {
+    await renderLevel();
+    fireEvent.press(screen.getByRole('button', { name: 'Set reference' }));
+    await advanceClock(200);
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Reference set')).toBeOnTheScreen();
   });
 
   it('can be cleared', async () => {

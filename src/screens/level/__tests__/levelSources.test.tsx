@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeTiltSensor } from '../../../../dev/fakes/fakeTiltSensor';
 import { SENSORLESS_HUB } from '../../../../dev/simulator/simulatedHubs';
-import { advanceClock, openTab, pressButton } from '../../../__tests__/renderApp';
+import { advanceClock, openTab, pressButton, setWindow } from '../../../__tests__/renderApp';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
 import { darkPalette } from '../../../theme/palettes';
 import {
@@ -21,6 +21,14 @@ describe('hub', () => {
 
     expect(screen.getByText('Willow · vehicle sensor')).toBeOnTheScreen();
     expect(tiltSensor.isRunning()).toBe(false);
+  });
+
+  it('is named without the nickname at 320 dp', async () => {
+    await renderLevel();
+
+    setWindow({ width: 320 });
+
+    expect(screen.getByText('Vehicle sensor')).toBeOnTheScreen();
   });
 
   it('takes over from the phone with its first level frame', async () => {

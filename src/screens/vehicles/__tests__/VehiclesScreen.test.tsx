@@ -6,6 +6,7 @@ import {
   createValueFrame,
 } from '../../../../dev/harness/frames';
 import { SENSORLESS_HUB } from '../../../../dev/simulator/simulatedHubs';
+import { makeSensorsStale } from '../../../__tests__/makeSensorsStale';
 import {
   advanceClock,
   createPhone,
@@ -96,10 +97,8 @@ describe('a card', () => {
 
   it('counts a stale sensor among live ones', async () => {
     const { hub } = await renderVehicleList();
-    hub.stopSensor('gasLeak');
-    await advanceClock(11 * MINUTE_MS);
 
-    await act(async () => hub.repeatFrames());
+    await makeSensorsStale(hub, 'gasLeak');
 
     expect(getCard()).toHaveTextContent(/1 reading out of date/);
   });
