@@ -28,7 +28,9 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '1500MB',
+  // A worker retains each test file's modules, and Jest force-exits one that needs more than
+  // 500 ms to free its heap.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     // Services and everything they import must load without React Native.
     {
