@@ -1,10 +1,11 @@
-import { DarkTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { Theme as NavigationTheme } from '@react-navigation/native';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { createTint, darkPalette, lightPalette, type Palette } from './palettes';
 import { fontFamilies, textStyles } from './typography';
 
-export interface AppTheme extends MD3Theme {
+/** It extends none of Paper's themes, because importing one bundles all of Paper. */
+export interface AppTheme extends Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
   colorScheme: 'dark' | 'light';
   palette: Palette;
   navigation: NavigationTheme;
@@ -25,7 +26,6 @@ function createNavigationTheme(palette: Palette, isDark: boolean): NavigationThe
   return {
     dark: isDark,
     colors: {
-      ...DarkTheme.colors,
       primary: palette.primary,
       background: palette.background,
       card: palette.surface,
@@ -42,22 +42,28 @@ function createNavigationTheme(palette: Palette, isDark: boolean): NavigationThe
   };
 }
 
-function createAppTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Palette): AppTheme {
+function createAppTheme(colorScheme: AppTheme['colorScheme']): AppTheme {
+  const isDark = colorScheme === 'dark';
+  const palette = isDark ? darkPalette : lightPalette;
+  const inversePalette = isDark ? lightPalette : darkPalette;
   const { surface, surfaceRaised } = palette;
   return {
-    ...baseTheme,
-    colorScheme: baseTheme.dark ? 'dark' : 'light',
+    dark: isDark,
+    colorScheme,
     palette,
-    navigation: createNavigationTheme(palette, baseTheme.dark),
+    navigation: createNavigationTheme(palette, isDark),
     fonts: paperFonts,
     colors: {
-      ...baseTheme.colors,
       ...palette,
       primaryContainer: createTint(palette.primary),
       onPrimaryContainer: palette.primary,
       onSecondary: palette.background,
       secondaryContainer: palette.surfaceVariant,
       onSecondaryContainer: palette.onSurface,
+      tertiary: palette.advisory,
+      onTertiary: palette.background,
+      tertiaryContainer: createTint(palette.advisory),
+      onTertiaryContainer: palette.advisory,
       error: palette.critical,
       onError: palette.background,
       errorContainer: palette.criticalSurface,
@@ -69,6 +75,8 @@ function createAppTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: P
       inverseSurface: inversePalette.surface,
       inverseOnSurface: inversePalette.onSurface,
       inversePrimary: inversePalette.primary,
+      shadow: darkPalette.background,
+      scrim: palette.backdrop,
       elevation: {
         level0: 'transparent',
         level1: surface,
@@ -81,5 +89,5 @@ function createAppTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: P
   };
 }
 
-export const darkTheme = createAppTheme(MD3DarkTheme, darkPalette, lightPalette);
-export const lightTheme = createAppTheme(MD3LightTheme, lightPalette, darkPalette);
+export const darkTheme = createAppTheme('dark');
+export const lightTheme = createAppTheme('light');
