@@ -75,6 +75,14 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value=/^zod/][source.value!='zod/v3']",
+          message:
+            "Import zod/v3: Metro bundles zod's other entry points whole, with every locale.",
+        },
+      ],
       // Hermes lacks these, and Node and Chromium hide that.
       'no-restricted-globals': [
         'error',

@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { SECOND_MS } from '../domain/time';
 import type { CrashReporter } from '../platform/CrashReporter';
@@ -24,7 +24,7 @@ interface ApiRequest<Data> {
   path: string;
   body?: object;
   isAuthenticated?: boolean;
-  replySchema: z.ZodMiniType<Data>;
+  replySchema: z.ZodType<Data>;
 }
 
 export interface ApiClient {

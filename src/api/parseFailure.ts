@@ -1,5 +1,5 @@
 import type { AxiosResponse } from 'axios';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ApiFailure } from './ApiOutcome';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { sessionSchema, type Session } from '../domain/session';
 import type { AuthorizationGrant } from '../platform/AuthBrowser';

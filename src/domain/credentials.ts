@@ -1,15 +1,16 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** The length of a sign-in code and of a hub's pairing code. */
 export const CODE_LENGTH = 6;
 
 const MAX_EMAIL_LENGTH = 254;
 
-/** Trims and lower-cases an e-mail address. The sign-in form and the server both parse with it. */
-export const emailSchema = z.pipe(
-  z.string().check(z.trim(), z.toLowerCase(), z.maxLength(MAX_EMAIL_LENGTH)),
-  z.email(),
-);
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).email();
+
+/** Returns `text` trimmed and lower-cased, or null if it is no address. The server uses it too. */
+export function parseEmail(text: string): string | null {
+  return emailSchema.safeParse(text).data ?? null;
+}
 
 /** Returns the digits of a typed or pasted code, such as "123456" for "123 456". */
 export function extractCodeDigits(text: string): string {

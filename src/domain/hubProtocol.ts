@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 // The GATT profile in this module is assumed, and unconfirmed on real hardware:
 // one service, a pairing characteristic (write the 6 ASCII digits, then read the reply)

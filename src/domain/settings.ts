@@ -1,17 +1,23 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { ALERT_TYPES } from './alertEvent';
+import { ALERT_TYPES, type AlertType } from './alertEvent';
 
-const alertTogglesSchema = z.record(z.enum(ALERT_TYPES), z.catch(z.boolean(), true));
+const toggleSchema = z.boolean().catch(true);
+const alertTogglesSchema = z.object(
+  Object.fromEntries(ALERT_TYPES.map((type) => [type, toggleSchema])) as Record<
+    AlertType,
+    typeof toggleSchema
+  >,
+);
 
 // Each field falls back on its own, so that one corrupt value costs no other setting.
 const settingsSchema = z.object({
-  pressureUnit: z.catch(z.enum(['bar', 'psi']), 'bar'),
-  tempUnit: z.catch(z.enum(['C', 'F']), 'C'),
-  theme: z.catch(z.enum(['dark', 'light', 'system']), 'dark'),
-  isSoundMuted: z.catch(z.boolean(), false),
-  isForegroundServiceEnabled: z.catch(z.boolean(), true),
-  alertToggles: z.catch(alertTogglesSchema, alertTogglesSchema.parse({})),
+  pressureUnit: z.enum(['bar', 'psi']).catch('bar'),
+  tempUnit: z.enum(['C', 'F']).catch('C'),
+  theme: z.enum(['dark', 'light', 'system']).catch('dark'),
+  isSoundMuted: z.boolean().catch(false),
+  isForegroundServiceEnabled: z.boolean().catch(true),
+  alertToggles: alertTogglesSchema.catch(alertTogglesSchema.parse({})),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

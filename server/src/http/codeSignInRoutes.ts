@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { CODE_LENGTH, emailSchema } from '../../../src/domain/credentials';
+import { CODE_LENGTH, parseEmail } from '../../../src/domain/credentials';
 import type { AccountService } from '../services/accountService';
 import type { CodeSignInService } from '../services/codeSignInService';
 import type { HttpServer } from './httpServer';
 
+const emailSchema = z.string().transform(parseEmail).pipe(z.string('must be an e-mail address'));
 const codeSchema = z
   .string()
   .overwrite((text) => text.replace(/\s/g, ''))

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import type { TFunction } from 'i18next';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { CrashReporter } from '../../platform/CrashReporter';
 import type { NotificationPermission, Notifier } from '../../platform/Notifier';

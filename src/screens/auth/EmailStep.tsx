@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Screen } from '../../components/layout/Screen';
-import { emailSchema } from '../../domain/credentials';
+import { parseEmail } from '../../domain/credentials';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useSessionState } from '../../hooks/useStores';
@@ -29,8 +29,8 @@ export function EmailStep({ navigation }: SignInStepProps<'Email'>): ReactNode {
   const errors = useSignInErrors();
 
   const codeRequest = useAsyncAction('signIn.requestCode', async () => {
-    const email = emailSchema.safeParse(emailText).data;
-    if (email === undefined) return errors.showFieldError(t('auth.email.invalid'));
+    const email = parseEmail(emailText);
+    if (email === null) return errors.showFieldError(t('auth.email.invalid'));
 
     errors.clearErrors();
     const outcome = await signIn.requestCode(email);
