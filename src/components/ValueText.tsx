@@ -7,6 +7,7 @@ import { fontFamilies, LIMITED_FONT_SCALE, type TextVariant } from '../theme/typ
 import { AppText } from './AppText';
 
 const THIN_SPACE = '\u2009';
+const LARGE_VARIANTS: TextVariant[] = ['heroValue', 'dialValue'];
 
 interface ValueTextProps {
   number: string;
@@ -23,6 +24,7 @@ export const ValueText = memo(function ValueText({
   variant,
 }: ValueTextProps): ReactNode {
   const styles = useStyles();
+  const separator = LARGE_VARIANTS.includes(variant) ? ' ' : THIN_SPACE;
   return (
     <AppText
       variant={variant}
@@ -30,7 +32,7 @@ export const ValueText = memo(function ValueText({
       maxFontSizeMultiplier={LIMITED_FONT_SCALE}
     >
       {number}
-      <Text style={styles.unit}>{THIN_SPACE + unit}</Text>
+      <Text style={styles.unit}>{separator + unit}</Text>
     </AppText>
   );
 });

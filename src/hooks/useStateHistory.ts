@@ -25,14 +25,25 @@ export function useStateHistory(
       // The last reading before the span gives the state at its start.
       const querySpan = { ...span, startAt: span.startAt - MAX_READING_INTERVAL_MS };
       const entries = liveSensors.map(async (sensor) => {
-        const latestReading = sensors.getLatestReading(sensor);
         const storedIntervals = await history.listStateIntervals(sensor, querySpan);
-        const intervals = clipIntervals(storedIntervals, span.startAt);
-        return [sensor.id, appendLatestState(intervals, span, latestReading)] as const;
+        return [sensor.id, clipIntervals(storedIntervals, span.startAt)] as const;
       });
       return new Map(await Promise.all(entries));
     },
-    [history, sensors, liveSensors],
+    [history, liveSensors],
   );
-  return useHistoryQuery(period, loadIntervals);
+  const result = useHistoryQuery(period, loadIntervals);
+  if (result.status !== 'ready') return result;
+
+  // The live states are added while rendering, so that a slow query never hides a leak.
+  const readings = liveSensors.map((sensor) => sensors.getLatestReading(sensor));
+  const timestamps = readings
+    .map((reading) => reading?.recordedAt ?? 0)
+    .filter((timestamp) => timestamp <= result.span.endAt + MAX_READING_INTERVAL_MS);
+  const span = { ...result.span, endAt: Math.max(result.span.endAt, ...timestamps) };
+  const entries = liveSensors.map(
+    ({ id }, index) =>
+      [id, appendLatestState(result.data.get(id) ?? [], span, readings[index])] as const,
+  );
+  return { ...result, span, data: new Map(entries) };
 }

@@ -15,7 +15,7 @@ export function calculateMinKg({ maxKg, ladenWeightKg }: DrawbarThresholds): num
   return Math.min(Math.max(LOWEST_MIN_KG, ladenShareKg), multiplyDecimal(maxKg, 0.8));
 }
 
-export function calculateWarningKg({ maxKg }: DrawbarThresholds): number {
+function calculateWarningKg({ maxKg }: DrawbarThresholds): number {
   return multiplyDecimal(maxKg, 0.9);
 }
 

@@ -34,8 +34,9 @@ export function describeDeviceTarget(device: LiveSensor<'hvac'>, formatter: Form
 export function describeDevice(device: LiveSensor<'hvac'>, formatter: Formatter): string {
   const { t } = formatter;
   const name = formatter.formatSensorName(device);
-  if (device.isStale)
+  if (device.isStale) {
     return t('climate.device.stale', { name, lastSeen: formatter.formatLastSeen(device.lastSeen) });
+  }
   if (device.state !== 'on') return t('climate.device.off', { name });
 
   const target = formatKnownTarget(device, formatter);

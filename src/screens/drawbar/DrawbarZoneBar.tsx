@@ -9,7 +9,6 @@ import type { LiveSensor } from '../../domain/sensor';
 import { calculateScaleFraction } from '../../domain/zones';
 import { useFormatter } from '../../hooks/useStores';
 import { spacing } from '../../theme/metrics';
-import { getSensorTone } from '../../theme/tones';
 import { getDrawbarScale } from './drawbarScale';
 
 /** About half of a label's width, which centres the label on its limit. */

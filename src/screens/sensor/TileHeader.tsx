@@ -8,6 +8,14 @@ import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../theme/metrics';
 import { TONE_COLORS, type Tone } from '../../theme/tones';
 
+const TileTitle = memo(function TileTitle({ title }: { title: string }): ReactNode {
+  return (
+    <AppText variant="label" color="onSurfaceVariant" style={styles.title}>
+      {title}
+    </AppText>
+  );
+});
+
 interface TileHeaderProps {
   icon: IconName;
   title: string;
@@ -25,9 +33,7 @@ export const TileHeader = memo(function TileHeader({
     <View style={styles.header}>
       <View style={styles.name}>
         <IconDisc icon={icon} color={TONE_COLORS[tone].graphic} />
-        <AppText variant="label" color="onSurfaceVariant" style={styles.title}>
-          {title}
-        </AppText>
+        <TileTitle title={title} />
       </View>
       {statusLabel !== undefined && <StatusPill tone={tone} label={statusLabel} />}
     </View>

@@ -10,6 +10,7 @@ import {
   renderOverview,
   reportLayoutWidth,
 } from '../../../__tests__/renderApp';
+import { SECOND_MS } from '../../../domain/time';
 import { darkPalette } from '../../../theme/palettes';
 
 const getTile = () => screen.getByRole('button', { name: /^Gas leak,/ });
@@ -94,6 +95,16 @@ describe('detail', () => {
 
     await sendFrame(createGasLeakFrame('leak'));
     await advanceClock(0);
+
+    expect(countTimelineBars(darkPalette.critical)).toBe(1);
+  });
+
+  it('draws a leak while the history query is still pending', async () => {
+    const { phone, sendFrame } = await renderDetail();
+    jest.spyOn(phone.dependencies.database, 'query').mockReturnValue(new Promise(() => {}));
+    await advanceClock(SECOND_MS);
+
+    await sendFrame(createGasLeakFrame('leak'));
 
     expect(countTimelineBars(darkPalette.critical)).toBe(1);
   });
