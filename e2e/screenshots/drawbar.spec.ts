@@ -1,5 +1,7 @@
 import { createDrawbarFrame } from '../../dev/harness/frames';
+import { VIEWPORT_HEIGHT } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
+import { waitForChart } from '../support/waitForChart';
 
 const ZONES = [
   ['within-limit', 78, 'Within limit'],
@@ -9,8 +11,6 @@ const ZONES = [
   ['tail-heavy', -12.5, 'Tail-heavy: do not tow'],
   ['no-load', 0, 'No load'],
 ];
-
-const waitForChart = (app) => expect(app.getText(/^Highest$/)).toBeVisible();
 
 async function openDrawbar(app) {
   await app.launchApp();
@@ -24,34 +24,36 @@ for (const [name, loadKg, label] of ZONES) {
     await app.launchApp();
     await app.openVehicle();
     await app.sendFrame(createDrawbarFrame(loadKg));
-    await app.captureScreen(`drawbar-tile-${name}`, { maxExtraHeight: 0 });
+    await app.captureScreen(`drawbar-tile-${name}`, VIEWPORT_HEIGHT);
     await app.pressButton(/^Drawbar load,/);
     await waitForChart(app);
-    await expect(app.getText(label)).toBeVisible();
-    await app.captureScreen(`drawbar-detail-${name}`);
+    await app.captureState(`drawbar-detail-${name}`, label);
   });
 }
 
 test('drawbar: history and readings', async ({ app, page }) => {
   await openDrawbar(app);
-  await page.getByRole('img', { name: /^Chart/ }).hover({ position: { x: 85, y: 90 } });
-  await page.mouse.down();
-  await app.captureScreen('drawbar-history-cursor', { maxExtraHeight: 0 });
-  await page.mouse.up();
+  const chart = page.getByRole('img', { name: /^Chart/ });
+  await chart.hover();
+  const { x, y } = await chart.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touchPoints = [{ x: x + 87, y: y + 90 }];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await app.captureScreen('drawbar-history-cursor', VIEWPORT_HEIGHT);
+  await expect(chart.getByText(/ kg$/)).toBeVisible();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await page.getByRole('radio', { name: '7 d' }).click();
   await expect(page.getByRole('img', { name: 'Chart of the last 7 days' })).toBeVisible();
   await app.captureScreen('drawbar-history-week');
   await app.sendFrame(createDrawbarFrame(104));
   await app.pressButton('All readings');
-  await expect(app.getText('104 kg')).toBeVisible();
-  await app.captureScreen('drawbar-readings', { maxExtraHeight: 0 });
+  await app.captureState('drawbar-readings', '104 kg', VIEWPORT_HEIGHT);
 });
 
 test('drawbar: how to measure', async ({ app }) => {
   await openDrawbar(app);
   await app.pressButton('How to measure');
-  await expect(app.getText('Have nobody inside')).toBeVisible();
-  await app.captureScreen('drawbar-measuring');
+  await app.captureState('drawbar-measuring', 'Have nobody inside');
 });
 
 test('drawbar: stale', async ({ app, page }) => {
@@ -62,11 +64,10 @@ test('drawbar: stale', async ({ app, page }) => {
   await expect(app.getButton('Remove sensor')).toBeVisible();
   await app.captureScreen('drawbar-detail-stale');
   await app.pressButton('Remove sensor');
-  await app.captureScreen('drawbar-remove-sensor', { maxExtraHeight: 0 });
+  await app.captureScreen('drawbar-remove-sensor', VIEWPORT_HEIGHT);
   await app.pressButton('Cancel');
   await page.clock.fastForward('48:00:00');
-  await expect(app.getText('No readings in this period')).toBeVisible();
-  await app.captureScreen('drawbar-history-empty');
+  await app.captureState('drawbar-history-empty', 'No readings in this period');
 });
 
 test('drawbar: limits', async ({ app }) => {
@@ -82,8 +83,7 @@ test('drawbar: limits', async ({ app }) => {
   await app.pressButton('Save limits');
   await app.captureScreen('drawbar-limits-invalid');
   await app.pressButton('Close');
-  await expect(app.getText('Discard your changes?')).toBeVisible();
-  await app.captureScreen('drawbar-limits-unsaved');
+  await app.captureState('drawbar-limits-unsaved', 'Discard your changes?');
 });
 
 test('drawbar: small phone', async ({ app }) => {
@@ -97,6 +97,5 @@ test('drawbar: small phone', async ({ app }) => {
   await app.fillField('Maximum', '112,5');
   await app.captureScreen('drawbar-limits-small');
   await app.pressButton('Help me find it');
-  await expect(app.getText('Find your maximum')).toBeVisible();
-  await app.captureScreen('drawbar-limits-finder-small');
+  await app.captureState('drawbar-limits-finder-small', 'Find your maximum');
 });

@@ -8,11 +8,9 @@ test('gas leak: no leak, unknown and leak', async ({ app, page }) => {
   await app.openVehicle();
   await app.pressButton(/^Gas leak,/);
   await expect(page.getByRole('img', { name: /^Chart/ })).toBeVisible();
-  await expect(app.getText('The sensor detects no gas.')).toBeVisible();
-  await app.captureScreen('gas-leak-detail');
+  await app.captureState('gas-leak-detail', 'The sensor detects no gas.');
   await makeSensorsStale(page, ['gasLeak']);
-  await expect(app.getText(/^Without a recent reading/)).toBeVisible();
-  await app.captureScreen('gas-leak-detail-unknown');
+  await app.captureState('gas-leak-detail-unknown', /^Without a recent reading/);
   await app.sendFrame(createGasLeakFrame('leak'));
   await expect(app.getText('What to do now')).toBeVisible();
   await expect(app.getText('Leaks recorded').locator('..')).toContainText('1');
@@ -28,5 +26,6 @@ test('gas leak: a stale leak on a small phone', async ({ app, page }) => {
   await app.sendFrame(createGasLeakFrame('leak'));
   await makeSensorsStale(page, ['gasLeak']);
   await expect(app.getText(/^The last reading was a leak/)).toBeVisible();
+  await expect(app.getText('Leaks recorded').locator('..')).toContainText('1');
   await app.captureScreen('gas-leak-detail-small');
 });

@@ -1,6 +1,8 @@
 import { createHvacFrame, createValueFrame } from '../../dev/harness/frames';
+import { VIEWPORT_HEIGHT } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
 import { makeSensorsStale } from '../support/sensorSetup';
+import { waitForChart } from '../support/waitForChart';
 
 const SENSORS = [
   {
@@ -54,8 +56,6 @@ const SENSORS = [
   },
 ] as const;
 
-const waitForChart = (app) => expect(app.getText(/^Highest$/).last()).toBeVisible();
-
 for (const { prefix, tile, kind, states } of SENSORS) {
   test(`${prefix}: detail and limits`, async ({ app }) => {
     await app.launchApp();
@@ -86,8 +86,10 @@ test('fresh-water: invalid limits and a stale reading', async ({ app, page }) =>
   await app.pressButton('Edit limits');
   await app.fillField('Amber below', '120');
   await app.fillField('Red below', '25');
-  await expect(app.getText('The red limit must be below the amber limit.')).toBeVisible();
-  await app.captureScreen('fresh-water-limits-invalid');
+  await app.captureState(
+    'fresh-water-limits-invalid',
+    'The red limit must be below the amber limit.',
+  );
 });
 
 test('gas-level: a second bottle with no history', async ({ app }) => {
@@ -98,8 +100,7 @@ test('gas-level: a second bottle with no history', async ({ app }) => {
   await app.sendFrame(createValueFrame('battery', 48, 11.6));
   await app.captureScreen('gas-level-tiles-two-bottles');
   await app.pressButton(/^Gas \(2\),/);
-  await expect(app.getText(/^No history yet/)).toBeVisible();
-  await app.captureScreen('gas-level-detail-no-history');
+  await app.captureState('gas-level-detail-no-history', /^No history yet/);
 });
 
 test('hvac: an ineffective heater and its target', async ({ app }) => {
@@ -107,18 +108,16 @@ test('hvac: an ineffective heater and its target', async ({ app }) => {
   await app.openVehicle();
   // In the sample history the heater has been on for more than 30 minutes.
   await app.sendFrame(createValueFrame('interiorTemp', 14));
-  await expect(app.getText('Heating/AC may not be working')).toBeVisible();
-  await app.captureScreen('interior-tile-ineffective');
+  await app.captureState('interior-tile-ineffective', 'Heating/AC may not be working');
   await app.pressButton(/^Interior,/);
   await waitForChart(app);
   await app.captureScreen('interior-detail-ineffective');
   await app.sendFrame(createHvacFrame('heater', 'on'));
   await app.pressButton(/^Target temperature/);
-  await app.captureScreen('hvac-target', { maxExtraHeight: 0 });
+  await app.captureScreen('hvac-target', VIEWPORT_HEIGHT);
   await app.pressButton('Save target');
   await app.pressButton('Heating to 21 °C');
-  await expect(app.getText(/^On for/)).toBeVisible();
-  await app.captureScreen('hvac-detail');
+  await app.captureState('hvac-detail', /^On for/);
 });
 
 test('hvac: tiles in a vehicle with no interior sensor', async ({ app, page }) => {
@@ -160,7 +159,7 @@ test('numeric sensors: the longest values on a small phone', async ({ app }) => 
   await waitForChart(app);
   await app.captureScreen('interior-detail-small');
   await app.pressButton(/^Target temperature/);
-  await app.captureScreen('hvac-target-small', { maxExtraHeight: 0 });
+  await app.captureScreen('hvac-target-small', VIEWPORT_HEIGHT);
   await app.pressButton('Cancel');
   await app.pressButton('Edit limits');
   await app.fillField('Lowest temperature', '-4');

@@ -8,12 +8,10 @@ test('openings: open, guarded and stale', async ({ app, page }) => {
   await app.openVehicle();
   await app.sendFrame(createOpeningFrame('open', 'window-front'));
   await app.pressButton(/^Doors & windows,/);
-  await expect(app.getText(/^Open since/)).toBeVisible();
-  await app.captureScreen('openings-detail');
+  await app.captureState('openings-detail', /^Open since/);
   await page.getByRole('switch', { name: 'Guard mode' }).click();
   await page.getByRole('radio', { name: '7 d' }).click();
-  await expect(app.getText('Already open: Front window')).toBeVisible();
-  await app.captureScreen('openings-detail-guarded');
+  await app.captureState('openings-detail-guarded', 'Already open: Front window');
   await app.sendFrame(createOpeningFrame('closed', 'window-front'));
   await makeSensorsStale(page, ['window-front']);
   await page.getByRole('radio', { name: '1 h' }).click();

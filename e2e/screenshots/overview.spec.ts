@@ -7,6 +7,7 @@ import {
   createValueFrame,
 } from '../../dev/harness/frames';
 import { MOTORHOME_HUB } from '../../dev/simulator/simulatedHubs';
+import { VIEWPORT_HEIGHT } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
 import { setRadioState } from '../support/pairingFlow';
 import { makeSensorsStale, removeAllSensors } from '../support/sensorSetup';
@@ -15,15 +16,12 @@ test('overview: normal, stale and not connected', async ({ app, page }) => {
   await page.clock.install();
   await app.launchApp();
   await app.openVehicle();
-  await expect(app.getText('Pressure OK')).toBeVisible();
-  await app.captureScreen('overview-normal');
+  await app.captureState('overview-normal', 'Pressure OK');
   await makeSensorsStale(page, ['gasLeak', 'window-rear', 'tyre-R']);
-  await expect(app.getText('2 of 3 closed')).toBeVisible();
-  await app.captureScreen('overview-stale-sensors');
+  await app.captureState('overview-stale-sensors', '2 of 3 closed');
   await app.stopHub();
   await page.clock.fastForward('11:00');
-  await expect(app.getText('Showing the last values')).toBeVisible();
-  await app.captureScreen('overview-not-connected');
+  await app.captureState('overview-not-connected', 'Showing the last values');
 });
 
 test('overview: amber, red and gas leak', async ({ app, page }) => {
@@ -39,8 +37,7 @@ test('overview: amber, red and gas leak', async ({ app, page }) => {
   await sendFrame(createValueFrame('freshTank', 8));
   await sendFrame(createTyreFrame('FR', 5.4));
   await sendFrame(createOpeningFrame('open'));
-  await expect(app.getText('1 open')).toBeVisible();
-  await app.captureScreen('overview-red');
+  await app.captureState('overview-red', '1 open');
   await sendFrame(createGasLeakFrame('leak'));
   await expect(app.getButton(/^Gas leak, leak detected/)).toBeVisible();
   await app.captureScreen('overview-gas-leak');
@@ -51,11 +48,10 @@ test('overview: Bluetooth unavailable', async ({ app, page }) => {
   await app.openVehicle();
   await setRadioState(page, { power: 'off' });
   await expect(app.getText('Turn on Bluetooth to see live values').last()).toBeVisible();
-  await app.captureScreen('overview-bluetooth-off', { maxExtraHeight: 0 });
+  await app.captureScreen('overview-bluetooth-off', VIEWPORT_HEIGHT);
   await setRadioState(page, { power: 'on', permission: 'blocked' });
   await page.getByRole('switch', { name: 'Guard mode' }).click();
-  await expect(app.getText('Guard mode is not armed')).toBeVisible();
-  await app.captureScreen('overview-permission-revoked', { maxExtraHeight: 0 });
+  await app.captureState('overview-permission-revoked', 'Guard mode is not armed', VIEWPORT_HEIGHT);
 });
 
 test('overview: a new vehicle', async ({ app, page }) => {
@@ -63,13 +59,11 @@ test('overview: a new vehicle', async ({ app, page }) => {
   await app.openVehicle();
   await removeAllSensors(page);
   await app.openVehicle();
-  await expect(app.getText('Waiting for first readings')).toBeVisible();
-  await app.captureScreen('overview-waiting');
+  await app.captureState('overview-waiting', 'Waiting for first readings');
   await expect(app.getText(/^No sensors found/).last()).toBeVisible();
   await app.captureScreen('overview-no-sensors');
   await setRadioState(page, { power: 'off' });
-  await expect(app.getText(/^Your sensors appear here/)).toBeVisible();
-  await app.captureScreen('overview-no-readings');
+  await app.captureState('overview-no-readings', /^Your sensors appear here/);
   await setRadioState(page, { power: 'on' });
   await expect(app.getText('Waiting for first readings')).toBeVisible();
   await app.sendFrame(createValueFrame('level', 0.2, 0));
@@ -83,11 +77,9 @@ test('overview: a new vehicle', async ({ app, page }) => {
   for (const position of ['FL', 'RL', 'RR', 'spare']) {
     await app.sendFrame(createTyreFrame(position, 4.4));
   }
-  await expect(app.getText('Check your limits')).toBeVisible();
-  await app.captureScreen('overview-check-limits');
+  await app.captureState('overview-check-limits', 'Check your limits');
   await app.pressButton(/^Tyres,/);
-  await expect(app.getText('Check your target pressure')).toBeVisible();
-  await app.captureScreen('tyres-detail-default-limit');
+  await app.captureState('tyres-detail-default-limit', 'Check your target pressure');
 });
 
 test('overview: small phone', async ({ app }) => {
@@ -95,8 +87,7 @@ test('overview: small phone', async ({ app }) => {
   await app.openVehicle('Blue Van');
   await app.sendFrame(createTyreFrame('FR', 3.2), MOTORHOME_HUB.id);
   await app.sendFrame(createGasLeakFrame('leak'), MOTORHOME_HUB.id);
-  await expect(app.getText('46.4 psi')).toBeVisible();
-  await app.captureScreen('overview-small');
+  await app.captureState('overview-small', '46.4 psi');
 });
 
 test('overview: 360 dp', async ({ app, page }) => {
@@ -105,6 +96,5 @@ test('overview: 360 dp', async ({ app, page }) => {
   await app.openVehicle();
   await app.sendFrame(createValueFrame('freshTank', 100));
   await app.sendFrame(createValueFrame('wasteTank', 88));
-  await expect(app.getText('Almost full')).toBeVisible();
-  await app.captureScreen('overview-360');
+  await app.captureState('overview-360', 'Almost full');
 });

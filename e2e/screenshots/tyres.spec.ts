@@ -2,23 +2,22 @@ import { createTyreFrame } from '../../dev/harness/frames';
 import { MOTORHOME_HUB } from '../../dev/simulator/simulatedHubs';
 import { expect, test } from '../support/fixtures';
 import { makeSensorsStale } from '../support/sensorSetup';
+import { waitForChart } from '../support/waitForChart';
 
 async function openMotorhomeTyres(app, frame) {
   await app.openVehicle('Blue Van');
   await app.sendFrame(frame, MOTORHOME_HUB.id);
   await app.pressButton(/^Tyres,/);
-  await expect(app.getText('Lowest')).toBeVisible();
+  await waitForChart(app);
 }
 
 test('tyres: low, high and limits', async ({ app, page }) => {
   await app.launchApp();
   await openMotorhomeTyres(app, createTyreFrame('RL', 3.9));
-  await expect(app.getText('0.6 bar under its 4.5 bar target')).toBeVisible();
-  await app.captureScreen('tyres-detail-low');
+  await app.captureState('tyres-detail-low', '0.6 bar under its 4.5 bar target');
   await app.sendFrame(createTyreFrame('FR', 5.4), MOTORHOME_HUB.id);
   await page.getByRole('radio', { name: /^Front right/ }).click();
-  await expect(app.getText(/^Warm tyres read higher/)).toBeVisible();
-  await app.captureScreen('tyres-detail-high');
+  await app.captureState('tyres-detail-high', /^Warm tyres read higher/);
   await app.pressButton('Edit limits');
   await app.fillField('Target pressure', '5.2');
   await page.getByRole('radio', { name: 'This axle' }).click();
@@ -30,9 +29,8 @@ test('tyres: caravan, and one stale', async ({ app, page }) => {
   await app.launchApp();
   await app.openVehicle();
   await app.pressButton(/^Tyres,/);
-  await expect(app.getText('Lowest')).toBeVisible();
-  await expect(app.getText('At its 4.5 bar target')).toBeVisible();
-  await app.captureScreen('tyres-detail-caravan');
+  await waitForChart(app);
+  await app.captureState('tyres-detail-caravan', 'At its 4.5 bar target');
   await makeSensorsStale(page, ['tyre-L']);
   await expect(app.getButton('Remove sensor')).toBeVisible();
   await app.captureScreen('tyres-detail-stale');
@@ -41,11 +39,9 @@ test('tyres: caravan, and one stale', async ({ app, page }) => {
 test('tyres: small phone', async ({ app }) => {
   await app.launchSmallPhone();
   await openMotorhomeTyres(app, createTyreFrame('FR', 3.2));
-  await expect(app.getText('Do not travel on this tyre')).toBeVisible();
-  await app.captureScreen('tyres-detail-small');
+  await app.captureState('tyres-detail-small', 'Do not travel on this tyre');
   await app.pressButton('Edit limits');
   await app.fillField('Target pressure', '95');
   await app.pressButton('Save limits');
-  await expect(app.getText(/^Enter a number/)).toBeVisible();
-  await app.captureScreen('tyres-limits-small-invalid');
+  await app.captureState('tyres-limits-small-invalid', /^Enter a number/);
 });
