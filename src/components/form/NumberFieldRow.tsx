@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { NumberFieldControl } from '../../hooks/useNumberForm';
 import { useFormatter } from '../../hooks/useStores';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -17,7 +18,7 @@ interface NumberFieldRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A label and description beside a compact number field. */
+/** A label and description beside a compact number field, or above it with large text. */
 export function NumberFieldRow({
   label,
   description,
@@ -26,10 +27,11 @@ export function NumberFieldRow({
 }: NumberFieldRowProps): ReactNode {
   const formatter = useFormatter();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.container, style]}>
       <View style={styles.row}>
-        <View style={styles.text}>
+        <View style={[styles.text, hasLargeText && styles.fullWidth]}>
           <AppText variant="bodyMedium">{label}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {description}
@@ -50,7 +52,8 @@ export function NumberFieldRow({
 
 const useStyles = createThemedStyles((palette) => ({
   container: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  text: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.gap },
+  text: { flexGrow: 1, flexBasis: 0, gap: 2 },
+  fullWidth: { flexBasis: '100%' },
   input: { width: 112, height: 46, backgroundColor: palette.background },
 }));

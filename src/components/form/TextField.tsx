@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((palette) => ({
     right: 0,
     bottom: 0,
     justifyContent: 'center',
-    paddingLeft: spacing.sm,
+    paddingLeft: spacing.xs,
     paddingRight: spacing.gap,
     pointerEvents: 'none',
   },
