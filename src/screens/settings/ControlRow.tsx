@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     gap: spacing.gap,
     minHeight: 40,
   },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   VehicleTopView,
@@ -9,10 +9,10 @@ import {
 import type { LiveSensor } from '../../domain/sensor';
 import { AXLES, listAxles } from '../../domain/tyres';
 import type { VehicleType } from '../../domain/vehicle';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palettes';
 import { getSensorTone, TONE_COLORS } from '../../theme/tones';
-import { LIMITED_FONT_SCALE } from '../../theme/typography';
 
 /** The top view's width with a margin on each side, as a share of its height. */
 const VEHICLE_GAP_RATIO = 0.8;
@@ -36,7 +36,7 @@ export function WheelLayout({
   renderWheel,
 }: WheelLayoutProps): ReactNode {
   // Large text needs the width that the drawing would take.
-  const hasVehicle = useWindowDimensions().fontScale <= LIMITED_FONT_SCALE;
+  const hasVehicle = !useHasLargeText();
   const axles = listAxles(tyres);
   const axleStyle = hasVehicle && {
     gap: vehicleHeight * VEHICLE_GAP_RATIO,

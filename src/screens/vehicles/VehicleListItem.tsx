@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,6 +7,7 @@ import { Portal } from 'react-native-paper';
 
 import { CodeRequiredNotice } from '../../components/CodeRequiredNotice';
 import type { LiveVehicle } from '../../domain/vehicle';
+import { spacing } from '../../theme/metrics';
 import { RemoveVehicleDialog } from './RemoveVehicleDialog';
 import { RenameVehicleDialog } from './RenameVehicleDialog';
 import { SwipeActions } from './SwipeActions';
@@ -15,7 +16,11 @@ import { VehicleCard } from './VehicleCard';
 import { VehicleMenu } from './VehicleMenu';
 
 /** A vehicle's card with its swipe actions, its menu and their dialogs. */
-export function VehicleListItem({ vehicle }: { vehicle: LiveVehicle }): ReactNode {
+export const VehicleListItem = memo(function VehicleListItem({
+  vehicle,
+}: {
+  vehicle: LiveVehicle;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -34,7 +39,7 @@ export function VehicleListItem({ vehicle }: { vehicle: LiveVehicle }): ReactNod
   }
 
   return (
-    <>
+    <View style={styles.item}>
       <Swipeable
         ref={swipeableRef}
         overshootFriction={8}
@@ -65,11 +70,12 @@ export function VehicleListItem({ vehicle }: { vehicle: LiveVehicle }): ReactNod
       {activeAction === 'remove' && (
         <RemoveVehicleDialog vehicle={vehicle} onDismiss={closeDialog} />
       )}
-    </>
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  item: { gap: spacing.gap, marginBottom: spacing.gap },
   // The card slides across the gutter to the edge of the screen.
   swipeable: { overflow: 'visible' },
   menu: { position: 'absolute', end: 1, bottom: 1 },

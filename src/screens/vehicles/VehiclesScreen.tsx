@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../components/AppButton';
 import { BluetoothNotice } from '../../components/BluetoothNotice';
@@ -15,6 +15,19 @@ import type { RootScreenProps } from '../../routes';
 import { spacing } from '../../theme/metrics';
 import { VehicleListItem } from './VehicleListItem';
 
+/** The cards that fit on a screen. The launch does not wait for the others. */
+const INITIAL_CARD_COUNT = 4;
+
+function ListHeader(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.listHeader}>
+      <BluetoothNotice />
+      <SectionTitle title={t('vehicles.title')} />
+    </View>
+  );
+}
+
 export function VehiclesScreen({ navigation }: RootScreenProps<'Vehicles'>): ReactNode {
   const { t } = useTranslation();
   const vehicles = useVehicles();
@@ -23,6 +36,7 @@ export function VehiclesScreen({ navigation }: RootScreenProps<'Vehicles'>): Rea
   return (
     <Screen
       hasIconPattern={isEmpty}
+      isScrollable={isEmpty}
       header={
         <View style={styles.header}>
           <Wordmark fontSize={26} />
@@ -48,17 +62,13 @@ export function VehiclesScreen({ navigation }: RootScreenProps<'Vehicles'>): Rea
           message={t('vehicles.empty.message')}
         />
       ) : (
-        <>
-          <BluetoothNotice />
-          <View>
-            <SectionTitle title={t('vehicles.title')} />
-            <View style={styles.list}>
-              {vehicles.map((vehicle) => (
-                <VehicleListItem key={vehicle.id} vehicle={vehicle} />
-              ))}
-            </View>
-          </View>
-        </>
+        <FlatList
+          data={vehicles}
+          renderItem={({ item }) => <VehicleListItem vehicle={item} />}
+          initialNumToRender={INITIAL_CARD_COUNT}
+          ListHeaderComponent={ListHeader}
+          contentContainerStyle={styles.list}
+        />
       )}
     </Screen>
   );
@@ -72,5 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.card,
     paddingHorizontal: spacing.gutter,
   },
-  list: { gap: spacing.gap },
+  listHeader: { gap: spacing.gap },
+  list: { paddingHorizontal: spacing.gutter },
 });

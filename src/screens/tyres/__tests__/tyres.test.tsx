@@ -1,5 +1,4 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { createTyreFrame } from '../../../../dev/harness/frames';
 import { MOTORHOME_HUB } from '../../../../dev/simulator/simulatedHubs';
@@ -10,6 +9,7 @@ import {
   pressButtonTwice,
   pressElement,
   renderOverview,
+  setWindow,
 } from '../../../__tests__/renderApp';
 import { VehicleTopView } from '../../../components/illustrations/VehicleTopView';
 import { darkPalette } from '../../../theme/palettes';
@@ -92,16 +92,8 @@ describe('tile', () => {
 });
 
 describe('top view', () => {
-  const initialWindow = Dimensions.get('window');
-  const setFontScale = (fontScale) =>
-    act(() => Dimensions.set({ window: { ...initialWindow, fontScale } }));
-  afterEach(() => {
-    setFontScale(initialWindow.fontScale);
-  });
-
   it('colours only the reported wheels, each by its status', async () => {
     const { sendFrame } = await renderOverview({ hubMode: 'scripted', type: 'motorhome' });
-    setFontScale(1);
 
     await sendFrame(createTyreFrame('FL', 4.5));
     await sendFrame(createTyreFrame('RR', 3.9));
@@ -113,7 +105,7 @@ describe('top view', () => {
   it('gives its width to the readings at twice the text size', async () => {
     await renderMotorhome();
 
-    setFontScale(2);
+    setWindow({ fontScale: 2 });
 
     expect(getTile().findAllByType(VehicleTopView.type)).toHaveLength(0);
   });
