@@ -1,7 +1,7 @@
 import { createSensorRepository } from '../../src/database/sensorRepository';
 import { createVehicleRepository } from '../../src/database/vehicleRepository';
 import { createSensor } from '../../src/domain/sensor';
-import { DEFAULT_DIMENSIONS } from '../../src/domain/vehicle';
+import { createVehicle } from '../../src/domain/vehicle';
 import type { Database } from '../../src/platform/Database';
 import type { Dependencies } from '../../src/platform/Dependencies';
 import type { Services } from '../../src/services/createServices';
@@ -34,17 +34,16 @@ async function insertSampleVehicles(dependencies: Dependencies, userId: string):
   for (const { hub, nickname, type } of SAMPLE_VEHICLES) {
     const id = dependencies.generateId();
     await dependencies.secureStorage.setItem(getPairingCodeKey(id), hub.pairingCode);
-    await createVehicleRepository(database).insertVehicle({
-      id,
-      userId,
-      hubId: hub.id,
-      nickname,
-      type,
-      pairedAt: Date.now(),
-      guardMode: false,
-      dimensions: DEFAULT_DIMENSIONS,
-      levelReferences: {},
-    });
+    await createVehicleRepository(database).insertVehicle(
+      createVehicle({
+        id,
+        userId,
+        hubId: hub.id,
+        nickname,
+        type,
+        pairedAt: Date.now(),
+      }),
+    );
     for (const frame of hub.frames) {
       if (frame.k !== 'level') await insertSensor(database, id, frame);
     }

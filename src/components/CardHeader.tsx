@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/metrics';
+import { layoutStyles } from '../theme/layoutStyles';
 import { AppText } from './AppText';
 
 interface CardHeaderProps {
@@ -12,7 +12,7 @@ interface CardHeaderProps {
 
 export function CardHeader({ title, children }: CardHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <View style={layoutStyles.headerRow}>
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
@@ -22,12 +22,5 @@ export function CardHeader({ title, children }: CardHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   title: { flexShrink: 1 },
 });

@@ -25,6 +25,12 @@ export interface Vehicle {
   levelReferences: Partial<Record<LevelSource, TiltAngles>>;
 }
 
+export function createVehicle(
+  pairing: Omit<Vehicle, 'guardMode' | 'dimensions' | 'levelReferences'>,
+): Vehicle {
+  return { ...pairing, guardMode: false, dimensions: DEFAULT_DIMENSIONS, levelReferences: {} };
+}
+
 /** A vehicle with the state of its hub link, as the screens show it. */
 export interface LiveVehicle extends Vehicle {
   /** `connecting` is the first attempt only; a vehicle stays `disconnected` during retries. */

@@ -1,5 +1,5 @@
 import type { PairingRejection } from '../domain/hubProtocol';
-import { DEFAULT_DIMENSIONS, type Vehicle } from '../domain/vehicle';
+import { createVehicle, type Vehicle } from '../domain/vehicle';
 import type { HubLink } from '../platform/HubTransport';
 import type { MonitoringService } from './monitoring/monitoringService';
 import { getPairingCodeKey } from './pairingCodeKey';
@@ -74,17 +74,14 @@ export function createPairingService(
       const userId = getUserId();
       if (userId === undefined) throw new Error('pairVehicle requires a signed-in user');
 
-      const vehicle: Vehicle = {
+      const vehicle = createVehicle({
         id: generateId(),
         userId,
         hubId,
         nickname,
         type,
         pairedAt: Date.now(),
-        guardMode: false,
-        dimensions: DEFAULT_DIMENSIONS,
-        levelReferences: {},
-      };
+      });
       const isSignedIn = (): boolean => getUserId() === userId;
       const outcome = await authenticateHub(vehicle, pairingCode, signal, {
         canAdoptLink: isSignedIn,

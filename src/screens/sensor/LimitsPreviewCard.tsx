@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { LiveSensor } from '../../domain/sensor';
 import { useFormatter } from '../../hooks/useStores';
+import { layoutStyles } from '../../theme/layoutStyles';
 import { spacing } from '../../theme/metrics';
 import { getSensorTone } from '../../theme/tones';
 import { ReadingValue } from './ReadingValue';
@@ -29,7 +30,7 @@ export function LimitsPreviewCard({
   const formatter = useFormatter();
   return (
     <Card accessible isHero tone={getSensorTone(sensor)} style={styles.card}>
-      <View style={styles.header}>
+      <View style={layoutStyles.headerRow}>
         <View style={styles.value}>
           <AppText variant="label" color="onSurfaceVariant">
             {t(sensor.lastSeen === 'recent' ? 'editor.now' : 'editor.last')}
@@ -48,12 +49,5 @@ export function LimitsPreviewCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

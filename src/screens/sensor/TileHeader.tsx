@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { StatusPill } from '../../components/StatusPill';
+import { layoutStyles } from '../../theme/layoutStyles';
 import { spacing } from '../../theme/metrics';
 import { TONE_COLORS, type Tone } from '../../theme/tones';
 
@@ -30,7 +31,7 @@ export const TileHeader = memo(function TileHeader({
   statusLabel,
 }: TileHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <View style={layoutStyles.headerRow}>
       <View style={styles.name}>
         <IconDisc icon={icon} color={TONE_COLORS[tone].graphic} />
         <TileTitle title={title} />
@@ -41,13 +42,6 @@ export const TileHeader = memo(function TileHeader({
 });
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   name: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm },
   title: { flexShrink: 1 },
 });
