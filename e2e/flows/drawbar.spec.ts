@@ -1,4 +1,5 @@
 import { createDrawbarFrame } from '../../dev/harness/frames';
+import { MINUTE_MS } from '../../src/domain/time';
 import { expect, test } from '../support/fixtures';
 import { NEW_OWNER, pairCaravan } from '../support/pairingFlow';
 
@@ -52,4 +53,28 @@ test('a paired caravan keeps its overload alert and its new limit after a reload
     await app.pressButton('All readings');
     await expect(app.getText('108 kg').last()).toBeVisible();
   });
+});
+
+test('a double tap that closes a dialog does not toggle the switch behind it', async ({
+  app,
+  page,
+}) => {
+  const alertsSwitch = page.getByRole('switch', { name: 'Alerts for this sensor' });
+  await page.clock.install();
+  await app.launchApp();
+  await app.openVehicle();
+  await app.pressButton(/^Drawbar load,/);
+  await app.pressButton('Edit limits');
+  const { x, y, width, height } = await alertsSwitch.boundingBox();
+  await app.pressButton('Help me find it');
+  await app.fillField('Car', '75');
+  await app.getButton('Use 75 kg').hover();
+  // A paused clock keeps both taps within the double-tap interval on a slow machine.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
+
+  await app.pressButton('Use 75 kg');
+  await expect(app.getText('Find your maximum')).toBeHidden();
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await expect(alertsSwitch).toBeChecked();
 });

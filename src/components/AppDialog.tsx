@@ -11,6 +11,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/metrics';
 import { AppButton, type ButtonVariant } from './AppButton';
 import { AppText } from './AppText';
+import { useTouchBlockOnClose } from './DialogHost';
 import { GasLeakBanners } from './layout/GasLeakBanners';
 
 export interface DialogAction {
@@ -66,6 +67,7 @@ export function DialogContent({
   const hasLargeText = useHasLargeText();
   const isInteractive = useIsInteractive();
   const isPending = actions.some((action) => action.isPending);
+  useTouchBlockOnClose();
 
   return (
     <Modal

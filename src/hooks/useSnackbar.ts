@@ -5,7 +5,8 @@ export interface SnackbarMessage {
   action?: { label: string; onPress: () => void };
 }
 
-type ShowSnackbar = (message: SnackbarMessage) => void;
+/** Replaces the current message. Null hides it. */
+type ShowSnackbar = (message: SnackbarMessage | null) => void;
 
 export const SnackbarContext = createContext<ShowSnackbar | null>(null);
 

@@ -16,6 +16,7 @@ import { ErrorBoundary } from '../screens/launch/ErrorBoundary';
 import { LaunchFailedScreen } from '../screens/launch/LaunchFailedScreen';
 import { SplashScreen } from '../screens/launch/SplashScreen';
 import { darkTheme, lightTheme } from '../theme/appTheme';
+import { DialogHost } from '../components/DialogHost';
 import { GasLeakAnnouncer } from './GasLeakAnnouncer';
 import { RootNavigator } from './RootNavigator';
 
@@ -60,7 +61,9 @@ export function AppRoot(): ReactNode {
       <StatusBar style={isLight ? 'dark' : 'light'} />
       <GasLeakAnnouncer />
       <ErrorBoundary crashReporter={crashReporter}>
-        <SnackbarProvider>{renderScreens()}</SnackbarProvider>
+        <SnackbarProvider>
+          <DialogHost>{renderScreens()}</DialogHost>
+        </SnackbarProvider>
       </ErrorBoundary>
     </PaperProvider>
   );

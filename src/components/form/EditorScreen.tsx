@@ -41,6 +41,7 @@ export function EditorScreen({
   async function saveForm(): Promise<void> {
     Keyboard.dismiss();
     if (onValidate()) {
+      showSnackbar(null);
       await onSave();
       setIsSaved(true);
     } else {

@@ -43,6 +43,17 @@ it.each([
   expect(getSensor('drawbar').hasSavedThresholds).toBe(false);
 });
 
+it('withdraws "Not saved" once the corrected value is saved', async () => {
+  await renderLimits();
+  fillField('Maximum', '8o');
+  await pressButton('Save limits');
+  fillField('Maximum', '80');
+
+  await pressButton('Save limits');
+
+  expect(screen.queryByText(/^Not saved/)).toBeNull();
+});
+
 it('steps the maximum by 1 kg', async () => {
   await renderLimits();
 
