@@ -34,6 +34,6 @@ export function createAccountServices(
   return {
     signIn: createSignInService(context, createSignInApi(client), session),
     account,
-    deletion: createDeletionService(context, accountApi, account, vehicles, settings),
+    deletion: createDeletionService(context, accountApi, { account, session, vehicles, settings }),
   };
 }

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountApi } from '../../api/accountApi';
 import type { ApiFailure } from '../../api/ApiOutcome';
 import type { ServiceContext } from '../serviceContext';
+import type { SessionService } from '../sessionService';
 import type { SettingsService } from '../settingsService';
 import type { VehicleService } from '../vehicleService';
 import type { AccountService } from './accountService';
@@ -28,12 +29,17 @@ export interface DeletionService {
   dismissRejection(): void;
 }
 
+interface DeletionDependencies {
+  account: AccountService;
+  session: SessionService;
+  vehicles: VehicleService;
+  settings: SettingsService;
+}
+
 export function createDeletionService(
   context: ServiceContext,
   api: AccountApi,
-  account: AccountService,
-  vehicles: VehicleService,
-  settings: SettingsService,
+  { account, session, vehicles, settings }: DeletionDependencies,
 ): DeletionService {
   const { stores, repositories, crashReporter, runDetached } = context;
   const store = createStore(() => INITIAL_STATE);
@@ -47,7 +53,9 @@ export function createDeletionService(
       await vehicles.removeVehicle(id);
     }
     settings.resetSettings();
-    account.signOut();
+    // Deleting the account has already revoked its token.
+    if (userId === deletedUserId) session.endSession('signedOut');
+    else account.signOut();
     store.setState({ completedScope, rejectedUserId: null });
     runDetached('database.compact', repositories.compactDatabase);
     runDetached('crashReporter.clear', crashReporter.clearStoredData);

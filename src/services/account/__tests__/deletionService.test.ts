@@ -37,6 +37,14 @@ it.each(['vehicles', 'sensors', 'readings', 'alerts'])("deletes the user's %s", 
   expect(await countRows(phone, table)).toBe(0);
 });
 
+it('sends no sign-out request for the deleted account', async () => {
+  const { deleteAllData, api } = await setUpDeletion();
+
+  await deleteAllData();
+
+  expect(api.getRequests('POST /auth/sign-out')).toEqual([]);
+});
+
 it('leaves no token or pairing code', async () => {
   const { deleteAllData, dependencies } = await setUpDeletion();
 
