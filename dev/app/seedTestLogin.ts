@@ -31,6 +31,8 @@ async function insertSensor(database: Database, vehicleId: string, frame: HubFra
 
 async function insertSampleVehicles(dependencies: Dependencies, userId: string): Promise<void> {
   const database = await dependencies.openDatabase();
+  // A reload may have interrupted an earlier call.
+  await database.run('DELETE FROM vehicles WHERE user_id = ?', [userId]);
   for (const { hub, nickname, type } of SAMPLE_VEHICLES) {
     const id = dependencies.generateId();
     await dependencies.secureStorage.setItem(getPairingCodeKey(id), hub.pairingCode);
@@ -60,8 +62,8 @@ export function seedTestLoginOnSignIn(
   async function seedVehicles(userId: string): Promise<void> {
     const markerKey = `seeded.${userId}`;
     if ((await keyValueStorage.getItem(markerKey)) !== null) return;
-    await keyValueStorage.setItem(markerKey, 'true');
     await insertSampleVehicles(dependencies, userId);
+    await keyValueStorage.setItem(markerKey, 'true');
     const isStillSignedIn = stores.session.getState().session?.user.id === userId;
     if (isStillSignedIn) await monitoring.startMonitoring(userId);
   }
