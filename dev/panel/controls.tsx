@@ -1,8 +1,8 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
+import { AppSwitch } from '../../src/components/AppSwitch';
 import { AppText } from '../../src/components/AppText';
 import { roundDecimal } from '../../src/domain/decimal';
 import type { Range } from '../../src/domain/numberField';
@@ -65,15 +65,9 @@ interface SwitchControlProps {
 }
 
 export function SwitchControl({ name, isOn, valueText, onChange }: SwitchControlProps): ReactNode {
-  const palette = usePalette();
   return (
     <View style={styles.control}>
-      <Switch
-        aria-label={`Simulate ${name}`}
-        value={isOn}
-        color={palette.secondary}
-        onValueChange={onChange}
-      />
+      <AppSwitch aria-label={`Simulate ${name}`} value={isOn} onValueChange={onChange} />
       <AppText variant="labelStrong" style={styles.value}>
         {valueText}
       </AppText>

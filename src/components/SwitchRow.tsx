@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
 import { spacing } from '../theme/metrics';
 import type { ColorName } from '../theme/palettes';
-import { usePalette } from '../theme/usePalette';
+import { AppSwitch } from './AppSwitch';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -23,12 +22,11 @@ interface SwitchRowProps {
 /** The whole row is the switch for screen readers, and toggles on a press. */
 export function SwitchRow({
   isOn,
-  onColor = 'secondary',
+  onColor,
   isLocked,
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactNode {
-  const palette = usePalette();
   return (
     <ListRow
       {...rowProps}
@@ -39,14 +37,7 @@ export function SwitchRow({
       trailing={
         <View aria-hidden style={styles.control}>
           {isLocked && <Icon name="lock" size={16} />}
-          <Switch
-            value={isOn}
-            color={palette.switchThumb}
-            thumbColor={palette.switchThumb}
-            trackColor={{ true: palette[onColor], false: palette.outline }}
-            ios_backgroundColor={palette.outline}
-            style={isLocked && styles.locked}
-          />
+          <AppSwitch value={isOn} onColor={onColor} style={isLocked && styles.locked} />
         </View>
       }
     />

@@ -4,8 +4,7 @@ import { configureFonts, type MD3Theme } from 'react-native-paper';
 import { createTint, darkPalette, lightPalette, type Palette } from './palettes';
 import { fontFamilies, textStyles } from './typography';
 
-/** It extends none of Paper's themes, because importing one bundles all of Paper. */
-export interface AppTheme extends Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
+export interface AppTheme extends MD3Theme {
   colorScheme: 'dark' | 'light';
   palette: Palette;
   navigation: NavigationTheme;
@@ -42,12 +41,17 @@ function createNavigationTheme(palette: Palette, isDark: boolean): NavigationThe
   };
 }
 
+/** It extends none of Paper's themes, because importing one bundles all of Paper. */
 function createAppTheme(colorScheme: AppTheme['colorScheme']): AppTheme {
   const isDark = colorScheme === 'dark';
   const palette = isDark ? darkPalette : lightPalette;
   const inversePalette = isDark ? lightPalette : darkPalette;
   const { surface, surfaceRaised } = palette;
   return {
+    version: 3,
+    isV3: true,
+    roundness: 4,
+    animation: { scale: 1 },
     dark: isDark,
     colorScheme,
     palette,
